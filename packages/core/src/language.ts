@@ -1,0 +1,3 @@
+export const LANGUAGES = ["he", "en", "ar"] as const;
+
+export type Language = (typeof LANGUAGES)[number];
