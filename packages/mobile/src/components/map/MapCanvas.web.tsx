@@ -1,0 +1,58 @@
+import { type CSSProperties, useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { type BrowserMap, openBrowserMap } from "./browserMap";
+import type { MapCanvasProps } from "./canvasTypes";
+import { MapboxCredit } from "./MapboxCredit";
+import { HAS_BASEMAP } from "./mapSupport";
+
+const FILL: CSSProperties = { position: "absolute", inset: 0 };
+
+/** Lets the screen paint first. Returns the function that cancels. */
+function whenIdle(start: () => void): () => void {
+  // Safari has no idle callbacks.
+  if (!globalThis.requestIdleCallback) {
+    const timer = setTimeout(start, 100);
+    return () => clearTimeout(timer);
+  }
+  const request = requestIdleCallback(start, { timeout: 1_000 });
+  return () => cancelIdleCallback(request);
+}
+
+export function MapCanvas(props: MapCanvasProps) {
+  const { camera, sources, scheme, label, interactive } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<BrowserMap>();
+  const latestProps = useEffectEvent(() => props);
+
+  useEffect(() => {
+    const element = container.current!;
+    const closing = new AbortController();
+    const cancel = whenIdle(() => {
+      openBrowserMap(element, () => latestProps(), closing.signal).then(setMap, (error: unknown) => {
+        // Offline, or with no WebGL, the card stays empty and the screen works without it.
+        if (!closing.signal.aborted) console.warn("The map could not start.", error);
+      });
+    });
+    return () => {
+      cancel();
+      closing.abort();
+      setMap(undefined);
+    };
+  }, []);
+
+  useEffect(() => map?.show({ camera, sources, scheme }), [map, camera, sources, scheme]);
+
+  return (
+    <>
+      <div
+        ref={container}
+        role="img"
+        aria-label={label}
+        dir="ltr"
+        data-map=""
+        style={{ ...FILL, touchAction: "none", pointerEvents: interactive ? "auto" : "none" }}
+      />
+      {HAS_BASEMAP && map && <MapboxCredit />}
+    </>
+  );
+}

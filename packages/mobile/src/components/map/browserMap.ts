@@ -1,0 +1,114 @@
+import type * as MapLibre from "maplibre-gl";
+
+import { MAPBOX_TOKEN } from "@/config/appSettings";
+
+import { MAX_ZOOM, MIN_ZOOM, toPosition } from "./camera";
+import { CAMERA_MOVE_MS, type MapCanvasProps } from "./canvasTypes";
+import { MAP_IMAGES } from "./mapImages";
+import { BASEMAP_STYLES, MAP_LAYERS } from "./mapLayers";
+import { SOURCE_IDS, SOURCE_TOLERANCE } from "./mapSources";
+import { HAS_BASEMAP } from "./mapSupport";
+import { IMAGE_SCALE } from "./pinGeometry";
+
+type Picture = Pick<MapCanvasProps, "camera" | "sources" | "scheme">;
+
+export type BrowserMap = { show: (picture: Picture) => void };
+
+/** scripts/buildWeb.ts puts it there, with the worker that it looks for beside itself. */
+const MAPLIBRE_URL = "/maplibre/maplibre-gl.mjs";
+
+function describeStyle({ sources, scheme }: Picture): MapLibre.StyleSpecification {
+  const style: MapLibre.StyleSpecification = {
+    version: 8,
+    sources: Object.fromEntries(
+      SOURCE_IDS.map((id) => [id, { type: "geojson", data: sources[id], tolerance: SOURCE_TOLERANCE }]),
+    ),
+    layers: MAP_LAYERS[scheme],
+    transition: { duration: 0 },
+  };
+  if (HAS_BASEMAP) {
+    const tiles = `https://api.mapbox.com/styles/v1/${BASEMAP_STYLES[scheme]}/tiles/512/{z}/{x}/{y}@2x`;
+    style.sources.basemap = { type: "raster", tiles: [`${tiles}?access_token=${MAPBOX_TOKEN}`] };
+    style.layers = [{ id: "basemap", type: "raster", source: "basemap" }, ...style.layers];
+  }
+  return style;
+}
+
+function loadImages() {
+  return Promise.all(
+    Object.entries(MAP_IMAGES).map(async ([name, { uri }]) => {
+      const image = new Image();
+      image.src = uri;
+      await image.decode();
+      return { name, image };
+    }),
+  );
+}
+
+/** Loads MapLibre and draws in `container` until `closing` aborts. `data-idle` marks it while all is drawn. */
+export async function openBrowserMap(
+  container: HTMLElement,
+  latestProps: () => MapCanvasProps,
+  closing: AbortSignal,
+): Promise<BrowserMap> {
+  const [maplibre, images] = await Promise.all([
+    import(/* @metro-ignore */ MAPLIBRE_URL) as Promise<typeof MapLibre>,
+    loadImages(),
+  ]);
+  closing.throwIfAborted();
+
+  let shown: Picture = latestProps();
+  const map = new maplibre.Map({
+    container,
+    style: describeStyle(shown),
+    center: toPosition(shown.camera.center),
+    zoom: shown.camera.zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    renderWorldCopies: false,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    keyboard: false,
+    fadeDuration: 0,
+    // The layers are ours and a test validates them, which spares every rider the time.
+    validateStyle: false,
+  });
+  closing.addEventListener("abort", () => map.remove());
+  map.touchZoomRotate.disableRotation();
+  Object.assign(map.getCanvas(), { tabIndex: -1, ariaHidden: "true" });
+  Object.assign(map.getCanvas().style, { position: "absolute", outline: "none", cursor: "grab" });
+  // Lets the console and the browser tests ask what is drawn where.
+  Object.assign(container, { map });
+
+  map.on("render", () => container.removeAttribute("data-idle"));
+  map.on("idle", () => container.setAttribute("data-idle", ""));
+  map.on("click", ({ lngLat }) => latestProps().onTap({ lat: lngLat.lat, lon: lngLat.lng }));
+  map.on("moveend", ({ originalEvent }) => {
+    if (!originalEvent) return;
+    const { lat, lng } = map.getCenter();
+    latestProps().onMoved({ center: { lat, lon: lng }, zoom: map.getZoom() });
+  });
+
+  await map.once("style.load");
+  for (const { name, image } of images) map.addImage(name, image, { pixelRatio: IMAGE_SCALE });
+
+  return {
+    show(next) {
+      if (next.scheme !== shown.scheme) map.setStyle(describeStyle(next));
+      for (const id of SOURCE_IDS) {
+        if (next.sources[id] === shown.sources[id]) continue;
+        container.removeAttribute("data-idle");
+        void map.getSource<MapLibre.GeoJSONSource>(id)?.setData(next.sources[id]);
+      }
+      if (next.camera !== shown.camera) {
+        map.easeTo({
+          center: toPosition(next.camera.center),
+          zoom: next.camera.zoom,
+          duration: CAMERA_MOVE_MS,
+        });
+      }
+      shown = next;
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { movePoint, type Point } from "@transit/core";
+import type { Feature, FeatureCollection, GeoJsonProperties, Geometry } from "geojson";
+
+import type { Polyline } from "@/types/transit";
+
+import { type Pixel, toPosition } from "./camera";
+import { PIN_LENGTH } from "./pinGeometry";
+import { kerbSide, type PlacedStop } from "./pinLayout";
+import type { Circle, MapScene } from "./types";
+
+/** From the bottom of the map to the top. */
+export const SOURCE_IDS = [
+  "streets",
+  "area",
+  "route",
+  "halo",
+  "glow",
+  "dots",
+  "pins",
+  "marker",
+  "rider",
+] as const;
+
+export type SourceId = (typeof SOURCE_IDS)[number];
+export type MapSources = Record<SourceId, FeatureCollection>;
+
+/** In pixels. The libraries' default simplifies a circle into a visible polygon. */
+export const SOURCE_TOLERANCE = 0.05;
+
+const CIRCLE_STEP_DEGREES = 4;
+
+function collect(features: Feature[]): FeatureCollection {
+  return { type: "FeatureCollection", features };
+}
+
+function feature(geometry: Geometry, properties: GeoJsonProperties = {}): Feature {
+  return { type: "Feature", geometry, properties };
+}
+
+function pointFeature(point: Point, properties?: GeoJsonProperties): Feature {
+  return feature({ type: "Point", coordinates: toPosition(point) }, properties);
+}
+
+export function lineSource(lines: readonly (Polyline | undefined)[] = []): FeatureCollection {
+  return collect(
+    lines.flatMap((line) =>
+      line && line.length > 1 ? feature({ type: "LineString", coordinates: line }) : [],
+    ),
+  );
+}
+
+export function circleSource(circle: Circle | undefined): FeatureCollection {
+  if (!circle) return collect([]);
+  const ring = Array.from({ length: 360 / CIRCLE_STEP_DEGREES + 1 }, (_, step) =>
+    toPosition(movePoint(circle.center, -(step * CIRCLE_STEP_DEGREES) % 360, circle.radiusM)),
+  );
+  return collect([feature({ type: "Polygon", coordinates: [ring] })]);
+}
+
+export function riderSource(rider: Point | undefined): FeatureCollection {
+  return collect(rider ? [pointFeature(rider)] : []);
+}
+
+export function dotSource(dots: MapScene["dots"] = [], selectedId?: string): FeatureCollection {
+  return collect(dots.map((dot) => pointFeature(dot, { stopId: dot.id, isSelected: dot.id === selectedId })));
+}
+
+/** Both libraries turn and scale an image's offset along with the image, so undo that beforehand. */
+function placement({ x, y }: Pixel, rotation: number, scale: number) {
+  const angle = (rotation * Math.PI) / 180;
+  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+  return { rotation, scale, offset: [(x * cos + y * sin) / scale, (y * cos - x * sin) / scale] };
+}
+
+/** A pin is up to three images: its shape, turned to point at the stop, an upright glyph, and its arrow. */
+export function pinSource(placed: readonly PlacedStop[]): FeatureCollection {
+  return collect(
+    placed.flatMap(({ stop, at, shape, scale, body, arrow }, rank) => {
+      const { id: stopId, bearing, mode } = stop;
+      const image = (picture: object, middle: Pixel, rotation: number, isOnTop = false) =>
+        pointFeature(stop, {
+          ...picture,
+          ...placement({ x: middle.x - at.x, y: middle.y - at.y }, rotation, scale),
+          order: -2 * rank + Number(isOnTop),
+        });
+      if (shape !== "pin") {
+        return image({ stopId, shape: bearing === null ? shape : `${shape}-arrow` }, body, bearing ?? 0);
+      }
+      return [
+        image({ stopId, shape }, body, kerbSide(bearing)),
+        image({ glyph: mode }, body, 0, true),
+        ...(arrow ? [image({ shape: "arrow" }, arrow, bearing ?? 0, true)] : []),
+      ];
+    }),
+  );
+}
+
+export function markerSource(marker: Point | undefined): FeatureCollection {
+  const properties = { shape: "marker", order: 0, ...placement({ x: 0, y: -PIN_LENGTH }, 0, 1) };
+  return collect(marker ? [pointFeature(marker, properties)] : []);
+}

@@ -1,0 +1,47 @@
+import { useMemo } from "react";
+
+import { toPixel } from "./camera";
+import {
+  circleSource,
+  dotSource,
+  lineSource,
+  type MapSources,
+  markerSource,
+  pinSource,
+  riderSource,
+} from "./mapSources";
+import { HAS_BASEMAP } from "./mapSupport";
+import { type Ground, layOutPins, type PlacedStop } from "./pinLayout";
+import type { MapScene } from "./types";
+
+/** The pins make way for the rider again only once the rider has crossed a square of this many points. */
+const RIDER_STEP = 4;
+
+/** Each source keeps its identity until its own props change, so a step of the rider redraws only the rider. */
+export function useSources(scene: MapScene, ground: Ground): { sources: MapSources; placed: PlacedStop[] } {
+  const { pins, dots, selectedId, route, streets, rider, searchArea, marker } = scene;
+  const riderAt = rider && toPixel(rider, ground.zoom);
+  const x = riderAt && Math.round(riderAt.x / RIDER_STEP) * RIDER_STEP;
+  const y = riderAt && Math.round(riderAt.y / RIDER_STEP) * RIDER_STEP;
+  const placed = useMemo(
+    () =>
+      layOutPins(
+        { pins, selectedId, marker },
+        { ...ground, rider: x === undefined || y === undefined ? undefined : { x, y } },
+      ),
+    [pins, selectedId, marker, ground, x, y],
+  );
+  const riderPoint = useMemo(() => riderSource(rider), [rider]);
+  const sources = {
+    streets: useMemo(() => lineSource(HAS_BASEMAP ? [] : streets), [streets]),
+    area: useMemo(() => circleSource(searchArea), [searchArea]),
+    route: useMemo(() => lineSource([route]), [route]),
+    halo: useMemo(() => circleSource(rider && { center: rider, radiusM: rider.accuracyM }), [rider]),
+    glow: riderPoint,
+    dots: useMemo(() => dotSource(dots, selectedId), [dots, selectedId]),
+    pins: useMemo(() => pinSource(placed), [placed]),
+    marker: useMemo(() => markerSource(marker), [marker]),
+    rider: riderPoint,
+  };
+  return { sources, placed };
+}
