@@ -16,7 +16,7 @@ function firstFrom(starts: Int32Array, second: number): number {
   return low;
 }
 
-/** A service day's calls run into the next date, and when the clocks go forward it starts an hour early. */
+/** A service day's calls run past midnight, but never past the midnight after. */
 const firstDayFor = (at: number): Day => israelDayAt(at) - 1;
 
 /** The timetable's calls from one instant to another, both included, in no order. */

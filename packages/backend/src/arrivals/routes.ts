@@ -59,7 +59,7 @@ export function registerArrivalRoutes(app: App, context: RouteContext, liveFeed:
     return sendAt(reply, view.now, boards);
   });
 
-  app.get("/departures/next", { schema: listNextServiceContract }, ({ query }, reply) => {
+  app.get("/departures/next", { schema: listNextServiceContract }, async ({ query }, reply) => {
     const view = { timetable: context.timetable(), now: context.now(), lang: query.lang };
     return sendAt(reply, view.now, nextServiceAround(view, query, query.radius));
   });

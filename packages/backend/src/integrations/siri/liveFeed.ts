@@ -63,12 +63,12 @@ export function createLiveFeed({
   const awaited = new Map<string, PromiseWithResolvers<void>>();
   const queue = createStopQueue(requestsPerSecond, (codes) => void ask(codes));
   const closing = new AbortController();
-  let trouble: string | undefined;
+  let isDown = false;
 
   /** Logs changes only, so that an outage is two lines and not thousands. */
   function report(reason: string | undefined) {
-    if (closing.signal.aborted || reason === trouble) return;
-    trouble = reason;
+    if (closing.signal.aborted || isDown === (reason !== undefined)) return;
+    isDown = !isDown;
     if (reason === undefined) return log?.info("Live times are back");
     const redacted = reason.replaceAll(key, "[key]").replaceAll(encodeURIComponent(key), "[key]");
     log?.warn(`Live times are down. ${redacted.slice(0, MAX_REASON_LENGTH)}`);
@@ -136,12 +136,12 @@ export function createLiveFeed({
       const refreshes = missing.map((code) => refresh(code, priority));
       const isCrowded = queue.backlogMs(priority) > MAX_BACKLOG_MS;
       if (refreshes.length > 0 && !isCrowded && !(await isSettledWithin(refreshes, RIDER_WAIT_MS))) {
-        report(trouble ?? "The service is slow");
+        report("The service is slow");
       }
       const maxAgeMs = isCrowded ? MAX_AGE_BEHIND_BACKLOG_MS : SHARED_MS;
       return codes.map((code, index) => (shared[index] ?? answerOf(code, maxAgeMs))?.visits);
     },
-    status: () => (trouble === undefined ? "ok" : "down"),
+    status: () => (isDown ? "down" : "ok"),
     close() {
       closing.abort();
       queue.clear();
