@@ -1,7 +1,8 @@
 import { LRUCache } from "lru-cache";
 
-/** A date on Israel's calendar, as days since 1970-01-01, so that tomorrow is `day + 1`. */
-export type Day = number;
+import type { Day } from "../integrations/gtfs/types.ts";
+
+export type { Day };
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;

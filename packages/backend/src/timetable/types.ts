@@ -1,9 +1,8 @@
 import type { Language, Point } from "@transit/core";
 
-import type { Mode } from "../integrations/gtfs/types.ts";
-import type { Day } from "./serviceDays.ts";
+import type { Day, Mode, Polyline } from "../integrations/gtfs/types.ts";
 
-export type { Mode };
+export type { Mode, Polyline };
 
 /** A name in every language. One with no translation repeats the Hebrew. */
 export type Name = Record<Language, string>;
@@ -48,9 +47,6 @@ export type Line = {
   runs: Run[];
 };
 
-/** Longitude, latitude, longitude, … in units of 0.00001°, about a metre. */
-export type Polyline = Int32Array;
-
 /** The stops and timings that many trips share. Its four lists are parallel. */
 export type Run = {
   /** Lasts as long as the snapshot. */
@@ -92,7 +88,7 @@ export type Street = {
 
 export type City = {
   name: Name;
-  /** Its spellings in every language, as `cityKey` folds them. */
+  /** Its spellings in every language, as `cityKeys` folds them. */
   keys: string[];
   streets: Street[];
 };
@@ -130,4 +126,6 @@ export type Timetable = Network & {
   /** By a `route_id` other than a train's, since those do not last. */
   lineByRouteId(routeId: string): Line | undefined;
   operatorById(agencyId: string): Operator | undefined;
+  /** The cities that typed text names, in any language or usual spelling. Two can share a translation. */
+  citiesNamed(text: string): City[];
 };

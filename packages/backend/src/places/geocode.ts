@@ -1,0 +1,82 @@
+import { foldText, metresBetween, type Point } from "@transit/core";
+
+import { streetKey } from "../timetable/names/placeKeys.ts";
+import type { Address, City, Street } from "../timetable/types.ts";
+
+/** In folded text: `הרצל 12`, `הרצל 12 ב`, `הרצל 12/3` and `12 herzl`. */
+const NUMBER_LAST = /^(?<street>.*?\D) ?(?<house>\d{1,4})(?: ?\p{L}| \d+)?$/u;
+const NUMBER_FIRST = /^(?<house>\d{1,4})\p{L}? (?<street>.+)$/u;
+
+/** Words that say what kind of street it is, which people leave out or add. */
+const KINDS = new Set(
+  ["שדרות", "דרך", "כביש", "סמטת", "road", "rd", "derech", "avenue", "ave", "طريق", "جادة"].map(streetKey),
+);
+
+/** Between stops farther apart than this, a street may bend too much to guess along a straight line. */
+const MAX_INTERPOLATION_M = 600;
+
+function exactStreet({ streets }: City, text: string): Street | undefined {
+  const key = streetKey(text);
+  return (
+    streets.find((street) => street.keys[0] === key) ?? streets.find((street) => street.keys.includes(key))
+  );
+}
+
+/** The street with all the typed words and fewest others: "Begin" is Menachem Begin Road. */
+function closestStreet({ streets }: City, text: string): Street | undefined {
+  const wordsOf = (key: string) => key.split(" ").filter((word) => word !== "" && !KINDS.has(word));
+  const typed = wordsOf(streetKey(text));
+  if (typed.length === 0) return undefined;
+  let closest: Street | undefined;
+  let fewestWords = Infinity;
+  for (const street of streets) {
+    for (const key of street.keys) {
+      if (!key.includes(typed[0]!)) continue;
+      const words = wordsOf(key);
+      if (words.length < fewestWords && typed.every((word) => words.includes(word))) {
+        closest = street;
+        fewestWords = words.length;
+      }
+    }
+  }
+  return closest;
+}
+
+/** The stop nearest the middle, since the middle of a bent street is not on it. */
+function middleOf(addresses: Address[]): Point {
+  const mean = (axis: keyof Point) =>
+    addresses.reduce((sum, address) => sum + address[axis], 0) / addresses.length;
+  const middle = { lat: mean("lat"), lon: mean("lon") };
+  return addresses.reduce((best, next) =>
+    metresBetween(next, middle) < metresBetween(best, middle) ? next : best,
+  );
+}
+
+function locateHouse({ addresses }: Street, house: number): Point {
+  const numbered = addresses
+    .flatMap(({ lat, lon, houseNumber }) =>
+      houseNumber === null ? [] : { lat, lon, gap: houseNumber - house },
+    )
+    .sort((a, b) => Math.abs(a.gap) - Math.abs(b.gap));
+  const [nearest] = numbered;
+  if (!nearest) return middleOf(addresses);
+  const beyond = numbered.find(({ gap }) => gap * nearest.gap < 0);
+  if (!beyond || metresBetween(nearest, beyond) > MAX_INTERPOLATION_M) return nearest;
+  const share = nearest.gap / (nearest.gap - beyond.gap);
+  const between = (axis: keyof Point) =>
+    Number((nearest[axis] + share * (beyond[axis] - nearest[axis])).toFixed(6));
+  return { lat: between("lat"), lon: between("lon") };
+}
+
+export function geocode(city: City, text: string): Point | undefined {
+  const folded = foldText(text);
+  const numbered = (NUMBER_LAST.exec(folded) ?? NUMBER_FIRST.exec(folded))?.groups;
+  for (const find of [exactStreet, closestStreet]) {
+    // Some streets have a number in their name, so the whole text comes first.
+    const whole = find(city, folded);
+    if (whole) return middleOf(whole.addresses);
+    const street = numbered && find(city, numbered.street!);
+    if (street) return locateHouse(street, Number(numbered.house));
+  }
+  return undefined;
+}
