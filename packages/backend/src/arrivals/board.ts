@@ -1,6 +1,7 @@
 import { ARRIVAL_WINDOW, isInArrivalWindow, MINUTE_MS } from "@transit/core";
 
 import type { Visit } from "../integrations/siri/types.ts";
+import { lineIdOfRoute } from "../timetable/runs.ts";
 import type { Call, Line, Name, Stop, Timetable } from "../timetable/types.ts";
 import { keyOfPlanned, type Match, matchVisits } from "./matchVisits.ts";
 import { firstPlannedAt, plannedBetween, type PlannedCall } from "./plannedCalls.ts";
@@ -44,8 +45,9 @@ function plannedRow(planned: PlannedCall, estimatedAt?: number): Row {
 /** A line that is on the road before it is in the timetable, as the live feed describes it. */
 function unlistedLine(timetable: Timetable, { routeId, shortName, operatorId, trainNumber }: Visit): RowLine {
   const operator = timetable.operatorById(operatorId) ?? { id: operatorId, name: untranslated("") };
-  if (trainNumber !== null) return { id: `l-train-${trainNumber}`, shortName, operator, mode: "rail" };
-  return timetable.lineByRouteId(routeId) ?? { id: `l-${routeId}`, shortName, operator, mode: "bus" };
+  if (trainNumber !== null)
+    return { id: lineIdOfRoute(`train-${trainNumber}`), shortName, operator, mode: "rail" };
+  return timetable.lineByRouteId(routeId) ?? { id: lineIdOfRoute(routeId), shortName, operator, mode: "bus" };
 }
 
 function liveRow(timetable: Timetable, { visit, call, planned }: Match): Row {
