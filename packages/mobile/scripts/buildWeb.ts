@@ -12,13 +12,13 @@ const SOURCES = [
   "{app,assets,scripts,src}/**",
   "public/*",
   "*.{js,json,ts}",
-  ".env*",
   "../core/src/**",
   "../../pnpm-lock.yaml",
 ];
 const TESTS = ["**/*.test.*", "**/testing/**"];
 const STAMP = ".source-hash";
-const WEB_BUILD = { BUILD_TARGET: "web" };
+// A .env file holds the settings for phones. They must not send the browser away from its own proxy.
+const WEB_BUILD = { BUILD_TARGET: "web", EXPO_NO_DOTENV: "1" };
 
 function findFiles(cwd: string, patterns: string[], exclude: string[] = []): string[] {
   return fs

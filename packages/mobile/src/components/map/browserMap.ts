@@ -84,8 +84,13 @@ export async function openBrowserMap(
   map.on("render", () => container.removeAttribute("data-idle"));
   map.on("idle", () => container.setAttribute("data-idle", ""));
   map.on("click", ({ lngLat }) => latestProps().onTap({ lat: lngLat.lat, lon: lngLat.lng }));
-  map.on("moveend", ({ originalEvent }) => {
-    if (!originalEvent) return;
+  // A move says which gesture caused it, unless that was the wheel.
+  let wasGesture = false;
+  map.on("wheel", () => (wasGesture = true));
+  map.on("move", ({ originalEvent }) => (wasGesture ||= originalEvent !== undefined));
+  map.on("moveend", () => {
+    if (!wasGesture) return;
+    wasGesture = false;
     const { lat, lng } = map.getCenter();
     latestProps().onMoved({ center: { lat, lon: lng }, zoom: map.getZoom() });
   });
@@ -102,6 +107,8 @@ export async function openBrowserMap(
         void map.getSource<MapLibre.GeoJSONSource>(id)?.setData(next.sources[id]);
       }
       if (next.camera !== shown.camera) {
+        wasGesture = false;
+        container.removeAttribute("data-idle");
         map.easeTo({
           center: toPosition(next.camera.center),
           zoom: next.camera.zoom,

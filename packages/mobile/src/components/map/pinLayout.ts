@@ -37,15 +37,14 @@ const RIDER_RADIUS = 8;
 /** How far outside its edge a tap still takes a stop, so that a speck has a 44 point target. */
 const THUMB_REACH = 22 - RADII.speck;
 
-const COMPASS = [0, 45, 90, 135, 180, 225, 270, 315];
 /** The steps by which a stop gives way, shortest first. A dot would rather shrink than go far. */
-const NUDGES = {
-  dot: [{ bearing: 0, distance: 0 }, ...rings(3, 6)],
-  speck: [{ bearing: 0, distance: 0 }, ...rings(3, 6, 10, 15, 21, 28)],
-};
+const NUDGES = { dot: rings(0, 3, 6), speck: rings(0, 3, 6, 10, 15, 21, 28, 36) };
 
 function rings(...distances: number[]) {
-  return distances.flatMap((distance) => COMPASS.map((bearing) => ({ bearing, distance })));
+  return distances.flatMap((distance) => {
+    const count = distance === 0 ? 1 : Math.max(8, distance);
+    return Array.from({ length: count }, (_, step) => ({ bearing: (360 * step) / count, distance }));
+  });
 }
 
 function discAt({ x, y }: Pixel, bearing: number, distance: number, radius: number): Disc {

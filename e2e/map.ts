@@ -1,0 +1,61 @@
+// Finds things on the browser's map by asking MapLibre what it holds, and acts on them with the mouse.
+import type { Locator, Page } from "@playwright/test";
+
+/** Software WebGL, for a Chromium with no graphics card. */
+export const WEBGL_ARGS = ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"];
+
+export type DrawnStop = { id: string; shape: string; x: number; y: number };
+
+/** The map in view, once it has loaded, come to rest and drawn everything it was given. */
+export async function idleMap(page: Page): Promise<Locator> {
+  const map = page.locator("[data-map][data-idle]:visible").last();
+  await map.waitFor();
+  return map;
+}
+
+/** The stops inside the map's card, each with the middle of its pin or dot in page coordinates. */
+export async function drawnStops(page: Page): Promise<DrawnStop[]> {
+  return (await idleMap(page)).evaluate((element) => {
+    const { map } = element;
+    const card = element.getBoundingClientRect();
+    const stops = new Map();
+    for (const { geometry, properties } of ["pins", "dots"].flatMap((id) => map.querySourceFeatures(id))) {
+      const { stopId, shape = "route-dot", offset = [0, 0], rotation = 0, scale = 1 } = properties;
+      if (!stopId) continue;
+      const [right, down] = offset;
+      const shift = new DOMMatrix().rotate(rotation).scale(scale).transformPoint({ x: right, y: down });
+      const { x, y } = map.project(geometry.coordinates);
+      stops.set(stopId, { id: stopId, shape, x: card.x + x + shift.x, y: card.y + y + shift.y });
+    }
+    return [...stops.values()].filter(
+      ({ x, y }) => x > card.left && x < card.right && y > card.top && y < card.bottom,
+    );
+  });
+}
+
+/** How many features one of the map's sources holds: "streets", "route", "marker", "rider" and so on. */
+export async function countFeatures(page: Page, source: string): Promise<number> {
+  return (await idleMap(page)).evaluate(
+    async ({ map }, id) => (await map.getSource(id).getData()).features.length,
+    source,
+  );
+}
+
+export async function tapStop(page: Page, stopId: string): Promise<void> {
+  const stop = (await drawnStops(page)).find(({ id }) => id === stopId);
+  if (!stop) throw new Error(`The map does not show the stop ${stopId}.`);
+  await page.mouse.click(stop.x, stop.y);
+}
+
+/** Drags the map from its middle by this many pixels. */
+export async function dragMap(page: Page, right: number, down: number): Promise<void> {
+  const map = await idleMap(page);
+  const { x, y, width, height } = (await map.boundingBox())!;
+  await map.hover();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + right, y + height / 2 + down, { steps: 8 });
+  // A map that is released at rest does not coast on.
+  await page.waitForTimeout(200);
+  await page.mouse.up();
+  await idleMap(page);
+}

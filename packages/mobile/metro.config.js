@@ -1,0 +1,10 @@
+const { getConfig } = require("expo/config");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// The browser build has the app's config written into a module, which Metro would otherwise serve
+// from its cache with the previous proxy address and token.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
+
+module.exports = config;
