@@ -9,7 +9,7 @@ export function createApp(options: FastifyServerOptions = {}) {
     ...options,
     frameworkErrors: sendError,
     // The router would answer a long id with a 404; the contract's own limit names the parameter.
-    routerOptions: { maxParamLength: Number.MAX_SAFE_INTEGER },
+    routerOptions: { maxParamLength: Number.MAX_SAFE_INTEGER, ignoreTrailingSlash: true },
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
