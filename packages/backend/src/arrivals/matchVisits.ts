@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@transit/core";
 
 import type { Visit } from "../integrations/siri/types.ts";
 import type { Call, Run } from "../timetable/types.ts";
-import { plannedBetween, type PlannedCall } from "./plannedCalls.ts";
+import { plannedBetween, type PlannedCall, PlannedCallSet } from "./plannedCalls.ts";
 
 /** Operators revise a departure by a few minutes after the timetable is published. */
 const REVISED_START_MS = 5 * MINUTE_MS;
@@ -18,10 +18,6 @@ export type Match = {
   /** Undefined for a trip that the timetable does not have. */
   planned: PlannedCall | undefined;
 };
-
-export function keyOfPlanned({ call, day, index }: PlannedCall): string {
-  return `${call.run.id} ${call.position} ${day} ${index}`;
-}
 
 /** The feed can list one vehicle's call twice. Two vehicles on one departure are two buses. */
 function withoutRepeats(visits: Visit[]): Visit[] {
@@ -92,11 +88,10 @@ export function matchVisits(visits: Visit[], calls: Call[]): Match[] {
     return trips.map(({ planned, gap }) => ({ match, planned, gap, rank: CLAIM_ORDER[visit.state] }));
   });
 
-  const claimed = new Set<string>();
+  const claimed = new PlannedCallSet();
   for (const { match, planned } of claims.sort((a, b) => a.gap - b.gap || a.rank - b.rank)) {
-    const key = keyOfPlanned(planned);
-    if (match.planned || claimed.has(key)) continue;
-    claimed.add(key);
+    if (match.planned || claimed.has(planned)) continue;
+    claimed.add(planned);
     match.planned = planned;
     match.call = planned.call;
   }

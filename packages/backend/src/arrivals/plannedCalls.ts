@@ -4,6 +4,19 @@ import type { Call, Timetable } from "../timetable/types.ts";
 /** One trip's call at a stop: the trip is the `index`th of its run on `day`. */
 export type PlannedCall = { call: Call; day: Day; index: number; at: number };
 
+/** A set of planned calls, which are equal by value. */
+export class PlannedCallSet {
+  readonly #byCall = new Map<Call, PlannedCall[]>();
+
+  add(planned: PlannedCall): void {
+    this.#byCall.set(planned.call, [...(this.#byCall.get(planned.call) ?? []), planned]);
+  }
+
+  has({ call, day, index }: PlannedCall): boolean {
+    return this.#byCall.get(call)?.some((other) => other.index === index && other.day === day) ?? false;
+  }
+}
+
 /** The position of the first start at or after some second. */
 function firstFrom(starts: Int32Array, second: number): number {
   let low = 0;

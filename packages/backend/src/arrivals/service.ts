@@ -4,9 +4,10 @@ import type { z } from "zod";
 import type { Visit } from "../integrations/siri/types.ts";
 import { toIsraelIso } from "../timetable/serviceDays.ts";
 import type { Line, Stop, Timetable } from "../timetable/types.ts";
-import { type Board, boardableCalls, boardAt, type Row } from "./board.ts";
+import { type Board, boardableCalls, boardAt } from "./board.ts";
 import type { arrivalSchema, nextServiceSchema, stopDeparturesSchema } from "./contract.ts";
 import { firstPlannedAt } from "./plannedCalls.ts";
+import type { Row } from "./rows.ts";
 
 const SOONEST_COUNT = 6;
 
@@ -46,7 +47,7 @@ function toDepartures(view: View, stop: Stop, board: Board, rows: Row[], line?: 
 /** The Stop screen's board, for all lines or for one. */
 export function fullBoard(view: View, stop: Stop, visits: Visit[], line?: Line): StopDepartures {
   const board = boardAt(view.timetable, stop, visits, view.now);
-  const rows = line ? board.rows.filter((row) => row.line.id === line.id) : board.rows;
+  const rows = line ? board.rows.filter((row) => row.line === line) : board.rows;
   return toDepartures(view, stop, board, rows.slice(0, ARRIVAL_WINDOW.maxRows), line);
 }
 

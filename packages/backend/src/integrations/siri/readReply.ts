@@ -1,5 +1,4 @@
 import { MINUTE_MS } from "@transit/core";
-import { z } from "zod";
 
 import type { Visit } from "./types.ts";
 
@@ -10,100 +9,71 @@ const MAX_REPORT_LEAD_MS = 2 * MINUTE_MS;
 const MAX_FIELD_LENGTH = 40;
 
 const NOTHING_DUE = /^740$|no line is expected/i;
-const UNKNOWN_STOP = /no such stop\D*(\d+(?:\s*,\s*\d+)*)/gi;
+const UNKNOWN_STOP = /no such stop\D{0,9}(\d+(?:\s*,\s*\d+)*)/gi;
+const ISO_WITH_ZONE = /^\d{4}-\d\d-\d\dT[\d:.]{5,18}(?:Z|[+-]\d\d:\d\d)$/;
 
-const listOf = <Item extends z.ZodType>(item: Item) =>
-  z.preprocess((value) => [value ?? []].flat(), z.array(item));
+/**
+ * Any part of a parsed reply. Reading a missing or mistyped part with `?.` gives undefined, so one garbled
+ * visit never costs a stop its others. A schema does the same several times slower, while riders wait.
+ */
+type Part = { readonly [name: string]: Part } | null | undefined;
 
-// The Ministry writes every value as a string, but its clients also allow for numbers and booleans.
-const scalar = z.union([z.string(), z.number(), z.boolean()]).transform(String);
-const field = scalar.pipe(z.string().max(MAX_FIELD_LENGTH)).default("").catch("");
-const message = scalar.default("").catch("");
-const instant = z.iso.datetime({ offset: true }).transform(Date.parse).nullable().default(null).catch(null);
+const listOf = (part: Part): Part[] => [part ?? []].flat();
 
-const visitSchema = z.object({
-  RecordedAtTime: instant,
-  MonitoringRef: field,
-  MonitoredVehicleJourney: z.object({
-    LineRef: field,
-    OperatorRef: field,
-    PublishedLineName: field,
-    DestinationRef: field,
-    VehicleRef: field,
-    OriginAimedDepartureTime: instant,
-    FramedVehicleJourneyRef: z.object({ DatedVehicleJourneyRef: field }).nullish(),
-    VehicleLocation: z.object({ Latitude: field }).nullish().catch(null),
-    MonitoredCall: z.object({
-      StopPointRef: field,
-      Order: field,
-      AimedArrivalTime: instant,
-      ExpectedArrivalTime: instant,
-      ArrivalStatus: field,
-    }),
-  }),
-});
+/** The Ministry writes every value as a string, but its clients also allow for numbers and booleans. */
+const textOf = (part: Part): string => (typeof part === "object" || part === undefined ? "" : String(part));
 
-const outcomeSchema = z.object({
-  Status: field,
-  ErrorCondition: z
-    .object({ Description: message, OtherError: z.object({ ErrorText: message }).nullish() })
-    .nullish(),
-});
+const fieldOf = (part: Part): string => textOf(part).slice(0, MAX_FIELD_LENGTH);
 
-const replySchema = z.object({
-  Siri: z.object({
-    ServiceDelivery: outcomeSchema.extend({
-      StopMonitoringDelivery: listOf(
-        // One garbled visit does not cost the stop its others.
-        outcomeSchema.extend({ MonitoredStopVisit: listOf(visitSchema.nullable().catch(null)) }),
-      ),
-    }),
-  }),
-});
-
-type WireVisit = z.infer<typeof visitSchema>;
-
-function stateOf(
-  { RecordedAtTime, MonitoredVehicleJourney: journey }: WireVisit,
-  now: number,
-): Visit["state"] {
-  const { ArrivalStatus, AimedArrivalTime, ExpectedArrivalTime } = journey.MonitoredCall;
-  if (ArrivalStatus === "cancelled") return "cancelled";
-  const isEstimate = ExpectedArrivalTime !== null && ExpectedArrivalTime !== AimedArrivalTime;
-  // Trains give estimates with no position.
-  const isTracked = Number(journey.VehicleLocation?.Latitude) > 0 || journey.OperatorRef === ISRAEL_RAILWAYS;
-  const age = now - (RecordedAtTime ?? 0);
-  const isFresh = age <= MAX_REPORT_AGE_MS && age >= -MAX_REPORT_LEAD_MS;
-  return isEstimate && isTracked && isFresh && ArrivalStatus !== "noReport" ? "live" : "planned";
+function instantOf(part: Part): number | null {
+  const text = textOf(part);
+  return (ISO_WITH_ZONE.test(text) && Date.parse(text)) || null;
 }
 
-function toVisit(wire: WireVisit, now: number): Visit | undefined {
-  const journey = wire.MonitoredVehicleJourney;
-  const call = journey.MonitoredCall;
-  const expectedAt = call.ExpectedArrivalTime ?? call.AimedArrivalTime ?? journey.OriginAimedDepartureTime;
-  if (expectedAt === null) return undefined;
-  const journeyId = journey.FramedVehicleJourneyRef?.DatedVehicleJourneyRef ?? "";
-  const isTrain = journey.OperatorRef === ISRAEL_RAILWAYS;
+function isFresh(reportedAt: number, now: number): boolean {
+  return reportedAt >= now - MAX_REPORT_AGE_MS && reportedAt <= now + MAX_REPORT_LEAD_MS;
+}
+
+function toVisit(wire: Part, now: number): Visit | undefined {
+  const journey = wire?.MonitoredVehicleJourney;
+  const call = journey?.MonitoredCall;
+  const startsAt = instantOf(journey?.OriginAimedDepartureTime);
+  const aimedAt = instantOf(call?.AimedArrivalTime);
+  const estimatedAt = instantOf(call?.ExpectedArrivalTime);
+  const expectedAt = estimatedAt ?? aimedAt ?? startsAt;
+  if (!journey || !call || expectedAt === null) return undefined;
+
+  const operatorId = fieldOf(journey.OperatorRef);
+  const isTrain = operatorId === ISRAEL_RAILWAYS;
+  const journeyId = fieldOf(journey.FramedVehicleJourneyRef?.DatedVehicleJourneyRef);
+  const lineName = fieldOf(journey.PublishedLineName);
+  const reportedAt = instantOf(wire.RecordedAtTime) ?? 0;
+  const status = textOf(call.ArrivalStatus);
+  const isEstimate = estimatedAt !== null && estimatedAt !== aimedAt && status !== "noReport";
+  // Trains give estimates with no position.
+  const isTracked = isTrain || Number(textOf(journey.VehicleLocation?.Latitude)) > 0;
+  const isLive = isEstimate && isTracked && isFresh(reportedAt, now);
   return {
-    routeId: journey.LineRef,
-    operatorId: journey.OperatorRef,
-    shortName: isTrain ? "" : journey.PublishedLineName,
-    trainNumber: isTrain ? journeyId || journey.PublishedLineName : null,
-    vehicleId: journey.VehicleRef || journeyId,
-    destinationCode: journey.DestinationRef,
-    startsAt: journey.OriginAimedDepartureTime,
-    order: Number(call.Order) || null,
+    routeId: fieldOf(journey.LineRef),
+    operatorId,
+    shortName: isTrain ? "" : lineName,
+    trainNumber: isTrain ? journeyId || lineName : null,
+    vehicleId: fieldOf(journey.VehicleRef) || journeyId,
+    destinationCode: fieldOf(journey.DestinationRef),
+    startsAt,
+    order: Number(textOf(call.Order)) || null,
     expectedAt,
-    reportedAt: wire.RecordedAtTime ?? 0,
-    state: stateOf(wire, now),
+    reportedAt,
+    state: status === "cancelled" ? "cancelled" : isLive ? "live" : "planned",
   };
 }
 
 /** What the service complains of, if anything. It reports "nothing is due" as an error too. */
-function complaintOf({ Status, ErrorCondition }: z.infer<typeof outcomeSchema>): string | undefined {
-  if (Status !== "false") return undefined;
-  const texts = [ErrorCondition?.OtherError?.ErrorText, ErrorCondition?.Description].filter(Boolean);
-  return texts.some((text) => NOTHING_DUE.test(text!)) ? undefined : texts.join("; ") || "No reason given";
+function complaintOf(outcome: Part): string | undefined {
+  const error = outcome?.ErrorCondition;
+  if (textOf(outcome?.Status) !== "false") return undefined;
+  const texts = [error?.OtherError?.ErrorText, error?.Description].map(textOf).filter(Boolean);
+  return texts.some((text) => NOTHING_DUE.test(text)) ? undefined : texts.join("; ") || "No reason given";
 }
 
 export type Reply = {
@@ -117,15 +87,15 @@ export type Reply = {
 
 /** Reads a parsed SIRI-SM 2.8 JSON reply. Gives undefined for anything else. */
 export function readReply(json: unknown, now: number): Reply | undefined {
-  const service = replySchema.safeParse(json).data?.Siri.ServiceDelivery;
-  if (!service) return undefined;
-  const deliveries = service.StopMonitoringDelivery;
+  const service = (json as Part)?.Siri?.ServiceDelivery;
+  if (!service?.StopMonitoringDelivery && !textOf(service?.Status)) return undefined;
+  const deliveries = listOf(service?.StopMonitoringDelivery);
 
   const visits = new Map<string, Visit[]>();
-  for (const wire of deliveries.flatMap((delivery) => delivery.MonitoredStopVisit)) {
-    const visit = wire && toVisit(wire, now);
+  for (const wire of deliveries.flatMap((delivery) => listOf(delivery?.MonitoredStopVisit))) {
+    const visit = toVisit(wire, now);
     if (!visit) continue;
-    const code = wire.MonitoringRef || wire.MonitoredVehicleJourney.MonitoredCall.StopPointRef;
+    const code = fieldOf(wire?.MonitoringRef ?? wire?.MonitoredVehicleJourney?.MonitoredCall?.StopPointRef);
     if (!visits.get(code)?.push(visit)) visits.set(code, [visit]);
   }
 
