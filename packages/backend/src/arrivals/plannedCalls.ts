@@ -1,19 +1,23 @@
 import { type Day, israelDayAt, serviceDayStart } from "../timetable/serviceDays.ts";
-import type { Call, Timetable } from "../timetable/types.ts";
+import type { Call, Run, Timetable } from "../timetable/types.ts";
 
 /** One trip's call at a stop: the trip is the `index`th of its run on `day`. */
 export type PlannedCall = { call: Call; day: Day; index: number; at: number };
 
 /** A set of planned calls, which are equal by value. */
 export class PlannedCallSet {
-  readonly #byCall = new Map<Call, PlannedCall[]>();
+  readonly #byRun = new Map<Run, PlannedCall[]>();
 
   add(planned: PlannedCall): void {
-    this.#byCall.set(planned.call, [...(this.#byCall.get(planned.call) ?? []), planned]);
+    const { run } = planned.call;
+    this.#byRun.set(run, [...(this.#byRun.get(run) ?? []), planned]);
   }
 
   has({ call, day, index }: PlannedCall): boolean {
-    return this.#byCall.get(call)?.some((other) => other.index === index && other.day === day) ?? false;
+    const others = this.#byRun.get(call.run) ?? [];
+    return others.some(
+      (other) => other.index === index && other.day === day && other.call.position === call.position,
+    );
   }
 }
 

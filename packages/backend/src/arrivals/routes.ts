@@ -1,3 +1,4 @@
+import type { Language } from "@transit/core";
 import type { FastifyReply } from "fastify";
 
 import type { App } from "../http/app.ts";
@@ -5,15 +6,18 @@ import type { RouteContext } from "../http/context.ts";
 import { badInput, notFound } from "../http/errors.ts";
 import { sendJson } from "../http/sendJson.ts";
 import type { LiveFeed } from "../integrations/siri/liveFeed.ts";
-import type { Priority } from "../integrations/siri/types.ts";
-import type { Stop } from "../timetable/types.ts";
+import type { Priority, Visit } from "../integrations/siri/types.ts";
+import type { Stop, Timetable } from "../timetable/types.ts";
 import {
   listArrivalsContract,
   listDeparturesContract,
   listNextServiceContract,
   MAX_STOPS_PER_REQUEST,
 } from "./contract.ts";
-import { briefBoard, fullBoard, nextServiceAround } from "./service.ts";
+import { fullBoard, nextServiceAround, type View } from "./service.ts";
+import { createSharedBoards } from "./sharedBoards.ts";
+
+const NO_VISITS: Visit[] = [];
 
 function parseStopIds(list: string): string[] {
   const ids = new Set(list.split(",").map((id) => id.trim()));
@@ -28,12 +32,19 @@ function sendAt(reply: FastifyReply, now: number, body: object) {
 }
 
 export function registerArrivalRoutes(app: App, context: RouteContext, liveFeed: LiveFeed | undefined): void {
+  const briefBoards = createSharedBoards();
+
+  /** In whole seconds, as `Date` and the timetable are. */
+  function viewOf(timetable: Timetable, lang: Language): View {
+    return { timetable, lang, now: Math.floor(context.now() / 1000) * 1000 };
+  }
+
   /** Each stop's visits, with the state of the live feed put on the reply. */
   async function visitsAt(stops: Stop[], priority: Priority, reply: FastifyReply) {
     const codes = stops.map(({ code }) => code);
     const visits = await liveFeed?.visitsAt(codes, priority);
     reply.header("x-live-status", !visits ? "off" : visits.includes(undefined) ? "down" : "ok");
-    return stops.map((_, index) => visits?.[index] ?? []);
+    return stops.map((_, index) => visits?.[index] ?? NO_VISITS);
   }
 
   app.get("/stops/:id/arrivals", { schema: listArrivalsContract }, async ({ params, query }, reply) => {
@@ -44,7 +55,7 @@ export function registerArrivalRoutes(app: App, context: RouteContext, liveFeed:
     if (query.line !== undefined && !line) throw notFound("No line with this id");
 
     const [visits = []] = await visitsAt([stop], "board", reply);
-    const view = { timetable, now: context.now(), lang: query.lang };
+    const view = viewOf(timetable, query.lang);
     const { arrivals, nextDeparture } = fullBoard(view, stop, visits, line);
     if (nextDeparture) reply.header("x-next-departure", nextDeparture);
     return sendAt(reply, view.now, arrivals);
@@ -54,13 +65,12 @@ export function registerArrivalRoutes(app: App, context: RouteContext, liveFeed:
     const timetable = context.timetable();
     const stops = parseStopIds(query.stops).flatMap((id) => timetable.stopById(id) ?? []);
     const visits = await visitsAt(stops, "nearby", reply);
-    const view = { timetable, now: context.now(), lang: query.lang };
-    const boards = stops.map((stop, index) => briefBoard(view, stop, visits[index]!));
-    return sendAt(reply, view.now, boards);
+    const view = viewOf(timetable, query.lang);
+    return sendAt(reply, view.now, briefBoards(view, stops, visits));
   });
 
   app.get("/departures/next", { schema: listNextServiceContract }, async ({ query }, reply) => {
-    const view = { timetable: context.timetable(), now: context.now(), lang: query.lang };
+    const view = viewOf(context.timetable(), query.lang);
     return sendAt(reply, view.now, nextServiceAround(view, query, query.radius));
   });
 }

@@ -33,8 +33,9 @@ function plannedRow(planned: PlannedCall, estimatedAt?: number): Row {
 /** A line that is on the road before it is in the timetable, as the live feed describes it. */
 function unlistedLine(timetable: Timetable, { routeId, shortName, operatorId, trainNumber }: Visit): RowLine {
   const operator = timetable.operatorById(operatorId) ?? { id: operatorId, name: untranslated("") };
-  if (trainNumber !== null)
+  if (trainNumber !== null) {
     return { id: lineIdOfRoute(`train-${trainNumber}`), shortName, operator, mode: "rail" };
+  }
   return timetable.lineByRouteId(routeId) ?? { id: lineIdOfRoute(routeId), shortName, operator, mode: "bus" };
 }
 

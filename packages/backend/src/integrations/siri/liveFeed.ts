@@ -39,6 +39,8 @@ type Answer = { visits: Visit[] | undefined; at: number };
 
 function describeError(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
+  // A host with several addresses fails with one error for each, and no message of its own.
+  if (error instanceof AggregateError) return describeError(error.errors[0]);
   return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
 }
 

@@ -68,7 +68,8 @@ test("visits go to their own stops, across deliveries", () => {
 });
 
 test("a garbled visit does not cost the stop its others", () => {
-  const { visits } = read(answered(null, "text", { MonitoredVehicleJourney: 7 }, wireVisit()));
+  const lineless = wireVisit({ journey: { LineRef: undefined } });
+  const { visits } = read(answered(null, "text", { MonitoredVehicleJourney: 7 }, lineless, wireVisit()));
   expect(visits.get("100")).toHaveLength(1);
 });
 

@@ -41,7 +41,7 @@ function toVisit(wire: Part, now: number): Visit | undefined {
   const aimedAt = instantOf(call?.AimedArrivalTime);
   const estimatedAt = instantOf(call?.ExpectedArrivalTime);
   const expectedAt = estimatedAt ?? aimedAt ?? startsAt;
-  if (!journey || !call || expectedAt === null) return undefined;
+  if (!journey?.LineRef || !call || expectedAt === null) return undefined;
 
   const operatorId = fieldOf(journey.OperatorRef);
   const isTrain = operatorId === ISRAEL_RAILWAYS;
