@@ -42,7 +42,9 @@ function startsByDay(trips: Trip[]): Map<Day, Int32Array> {
       else lists.set(day, [start]);
     }
   }
-  return new Map(lists.entries().map(([day, list]) => [day, new Int32Array(list).sort()]));
+  const starts = new Map<Day, Int32Array>();
+  for (const [day, list] of lists) starts.set(day, new Int32Array(list).sort());
+  return starts;
 }
 
 /** Folds the trips that differ only in when they start. */

@@ -1,10 +1,14 @@
+/** Typed in a left-to-right field, a name's closing apostrophe ends up at its start. */
+const MISPLACED_GERESH = /^'(.*[א-ת])$/;
+
 /** One mark for the Hebrew abbreviation, which the feeds write in four ways, and single spaces. */
 export function tidyName(text: string): string {
   return text
     .replace(/''|""|״/g, '"')
     .replaceAll("׳", "'")
     .replace(/\s+/g, " ")
-    .trim();
+    .trim()
+    .replace(MISPLACED_GERESH, "$1'");
 }
 
 /** `city_place` between cities, `place` inside one. */

@@ -51,8 +51,6 @@ export function buildNetwork(
   }
   chooseTowards(stops);
 
-  // The most detailed shapes follow the streets best, so they draw first.
-  const shapes = new Set(lines.flatMap((line) => line.runs.flatMap((run) => run.shape ?? [])));
   const network: Network = {
     importedAt: now,
     ...dayRangeOf(draft.runs),
@@ -60,7 +58,10 @@ export function buildNetwork(
     stops,
     lines,
     cities: collectCities(stops, translate),
-    paths: traceStreets([...shapes].sort((a, b) => b.length - a.length)),
+    paths: traceStreets(
+      lines.flatMap((line) => line.runs),
+      stops,
+    ),
   };
   return { network, carriedDates };
 }

@@ -1,4 +1,5 @@
 import type { Feed, FeedRoute, FeedStop } from "../../integrations/gtfs/types.ts";
+import { withoutBay } from "../names/nameParts.ts";
 import type { Translator } from "../names/translator.ts";
 import { stopListOf } from "../runs.ts";
 import type { Operator, Run, Stop } from "../types.ts";
@@ -49,7 +50,7 @@ export function draftNetwork(feed: Feed, translate: Translator): NetworkDraft {
       return {
         ...run,
         stops: runStops,
-        destination: headsign ? translate.headsign(headsign) : runStops.at(-1)!.name,
+        destination: withoutBay(headsign ? translate.headsign(headsign) : runStops.at(-1)!.name),
         shape: feed.shapes.get(shapeId) ?? null,
       };
     }),

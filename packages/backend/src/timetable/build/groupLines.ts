@@ -1,6 +1,7 @@
 import { metresBetween } from "@transit/core";
 
 import type { Catalogue } from "../../integrations/gtfs/types.ts";
+import { withoutBay } from "../names/nameParts.ts";
 import { compareLines, lineIdOfRoute, stopListOf, totalTrips } from "../runs.ts";
 import type { Line, Operator, Stop } from "../types.ts";
 import type { RunDraft } from "./drafts.ts";
@@ -67,7 +68,7 @@ function lineOf(group: Group, operators: Map<string, Operator>): Line {
     operator: operators.get(route.agencyId)!,
     mode: route.mode,
     directionId,
-    origin: stops[0]!.name,
+    origin: withoutBay(stops[0]!.name),
     destination,
     opposite: null,
     runs: [],

@@ -1,6 +1,6 @@
-import { simplifiedPolyline, type Vertex } from "../../integrations/gtfs/polyline.ts";
+import { simplifiedPolyline, vertexOf } from "../../integrations/gtfs/polyline.ts";
 import { memoize } from "../memoize.ts";
-import type { Polyline } from "../types.ts";
+import type { Polyline, Run, Stop } from "../types.ts";
 
 // Lengths are in a polyline's units, each about a metre.
 const CELL = 8;
@@ -49,51 +49,85 @@ function cellIn(column: number, row: number): number {
   return ((column & TILE_MASK) << TILE_BITS) | (row & TILE_MASK);
 }
 
-/** The shape in even steps, in as many pieces as it has gaps. */
-function walk(shape: Polyline): Vertex[][] {
-  const pieces: Vertex[][] = [[{ x: shape[0]!, y: shape[1]! }]];
+/** Calls `visit` at even steps along a shape. After a gap, `isJoined` is false. */
+function walk(shape: Polyline, visit: (x: number, y: number, isJoined: boolean) => void): void {
+  visit(shape[0]!, shape[1]!, false);
   for (let at = 2; at < shape.length; at += 2) {
     const x = shape[at]!;
     const y = shape[at + 1]!;
     const east = x - shape[at - 2]!;
     const north = y - shape[at - 1]!;
-    const length = Math.hypot(east, north);
-    if (length > MAX_SEGMENT) {
-      pieces.push([{ x, y }]);
-      continue;
-    }
-    const piece = pieces.at(-1)!;
-    const steps = Math.ceil(length / STEP);
+    const length = Math.sqrt(east ** 2 + north ** 2);
+    const steps = length > MAX_SEGMENT ? 1 : Math.ceil(length / STEP);
     for (let left = steps - 1; left >= 0; left--) {
-      piece.push({ x: Math.round(x - (east * left) / steps), y: Math.round(y - (north * left) / steps) });
+      visit(
+        Math.round(x - (east * left) / steps),
+        Math.round(y - (north * left) / steps),
+        length <= MAX_SEGMENT,
+      );
     }
   }
-  return pieces;
 }
 
-function newStretches(steps: Vertex[], drawn: DrawnGround): Vertex[][] {
-  const isNew = new Uint8Array(steps.length);
-  const ranges: { from: number; to: number }[] = [];
-  for (let at = 0; at < steps.length + STEPS_BEFORE_MARKING; at++) {
-    const behind = at - STEPS_BEFORE_MARKING;
-    if (behind >= 0 && isNew[behind]) drawn.markAround(steps[behind]!.x, steps[behind]!.y);
-    if (at >= steps.length || drawn.has(steps[at]!.x, steps[at]!.y)) continue;
-    isNew[at] = 1;
-    const last = ranges.at(-1);
-    if (last && at - last.to <= 2 * OVERLAP_STEPS + 1) last.to = at;
-    else ranges.push({ from: at, to: at });
+/** The parts of a shape that lie on ground not drawn before. */
+function newStretches(shape: Polyline, drawn: DrawnGround): Polyline[] {
+  const stretches: Polyline[] = [];
+  let xs: number[] = [];
+  let ys: number[] = [];
+  let fresh: number[] = [];
+  let marked = 0;
+
+  function markUpTo(step: number): void {
+    for (; marked < fresh.length && fresh[marked]! <= step; marked++) {
+      drawn.markAround(xs[fresh[marked]!]!, ys[fresh[marked]!]!);
+    }
   }
-  return ranges
-    .filter(({ from, to }) => to > from)
-    .map(({ from, to }) => steps.slice(Math.max(0, from - OVERLAP_STEPS), to + OVERLAP_STEPS + 1));
+
+  function endStretch(): void {
+    markUpTo(xs.length);
+    if (fresh.length > 1) {
+      const vertices = [];
+      const last = Math.min(xs.length - 1, fresh.at(-1)! + OVERLAP_STEPS);
+      for (let step = Math.max(0, fresh[0]! - OVERLAP_STEPS); step <= last; step++) {
+        vertices.push({ x: xs[step]!, y: ys[step]! });
+      }
+      stretches.push(simplifiedPolyline(vertices));
+    }
+    fresh = [];
+    marked = 0;
+  }
+
+  walk(shape, (x, y, isJoined) => {
+    if (!isJoined) {
+      endStretch();
+      [xs, ys] = [[], []];
+    }
+    const step = xs.push(x) - 1;
+    ys.push(y);
+    markUpTo(step - STEPS_BEFORE_MARKING);
+    if (!drawn.has(x, y)) fresh.push(step);
+    else if (fresh.length > 0 && step - fresh.at(-1)! > 2 * OVERLAP_STEPS) endStretch();
+  });
+  endStretch();
+  return stretches;
 }
 
-/** The streets under the shapes, each stretch once. Where shapes share a street, the first draws it. */
-export function traceStreets(shapes: Iterable<Polyline>): Polyline[] {
+/** The streets under the runs' shapes, each stretch once. Where shapes share a street, the most detailed draws it. */
+export function traceStreets(runs: Run[], stops: Stop[]): Polyline[] {
+  const cornerKey = (x: number, y: number) => Math.round(x) * 2 ** 26 + Math.round(y);
+  const stopCorners = new Set(stops.map(vertexOf).map(({ x, y }) => cornerKey(x, y)));
+
+  /** A shape that turns mostly at stops was drawn from stop to stop, across the blocks between them. */
+  function followsStreets(shape: Polyline): boolean {
+    const atStops = shape.filter(
+      (x, at) => at % 2 === 0 && stopCorners.has(cornerKey(x, shape[at + 1]!)),
+    ).length;
+    return atStops <= shape.length / 4;
+  }
+
   const drawn = new DrawnGround();
-  return [...shapes].flatMap((shape) =>
-    walk(shape)
-      .flatMap((steps) => newStretches(steps, drawn))
-      .map(simplifiedPolyline),
-  );
+  return [...new Set(runs.flatMap((run) => run.shape ?? []))]
+    .filter(followsStreets)
+    .sort((a, b) => b.length - a.length)
+    .flatMap((shape) => newStretches(shape, drawn));
 }

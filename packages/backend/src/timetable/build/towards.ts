@@ -57,11 +57,10 @@ function* labelsFor(stop: Stop, places: (name: Name) => Name[]): Generator<Name 
 
   yield commonest(calls, MAJORITY, ({ run }) => {
     const end = run.stops.at(-1)!;
-    if (isElsewhere(end)) return end.city;
+    const signNames = ({ he }: Name) => `${run.destination.he}, `.startsWith(`${he}, `);
+    if (isElsewhere(end) || (end.city.he !== stop.city.he && signNames(end.city))) return end.city;
     if (metresBetween(stop, end) < MIN_DESTINATION_M) return undefined;
-    const namesThisCity =
-      run.destination.he.startsWith(`${stop.city.he}, `) || run.destination.he === stop.city.he;
-    return newPlaceIn(namesThisCity ? end.name : run.destination);
+    return newPlaceIn(signNames(stop.city) ? end.name : run.destination);
   });
   // Buses leave a station for everywhere, and its next stop would mislead.
   if (stop.isStation || stop.mode === "rail") return;

@@ -17,6 +17,13 @@ export function namesAPlace(hebrewPart: string): boolean {
   return hebrewPart !== "" && !BAY.test(hebrewPart);
 }
 
+/** A destination is the terminal, not its set-down bay. */
+export function withoutBay(name: Name): Name {
+  const parts = splitAtSlashes(name.he);
+  if (parts.length < 2 || namesAPlace(parts.at(-1)!)) return name;
+  return nameFrom((language) => name[language].replace(/\s*\/[^/]*$/, ""));
+}
+
 /** The places in `street/cross street`. A name whose translations split otherwise stays whole. */
 export function placesIn(name: Name): Name[] {
   const parts = { he: splitAtSlashes(name.he), en: splitAtSlashes(name.en), ar: splitAtSlashes(name.ar) };
