@@ -47,7 +47,7 @@ function toVisit(wire: Part, now: number): Visit | undefined {
   const isTrain = operatorId === ISRAEL_RAILWAYS;
   const journeyId = fieldOf(journey.FramedVehicleJourneyRef?.DatedVehicleJourneyRef);
   const lineName = fieldOf(journey.PublishedLineName);
-  const reportedAt = instantOf(wire.RecordedAtTime) ?? 0;
+  const reportedAt = instantOf(wire?.RecordedAtTime) ?? 0;
   const status = textOf(call.ArrivalStatus);
   const isEstimate = estimatedAt !== null && estimatedAt !== aimedAt && status !== "noReport";
   // Trains give estimates with no position.
