@@ -7,4 +7,9 @@ const config = getDefaultConfig(__dirname);
 // from its cache with the previous proxy address and token.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
+// A module runs when it is first used, so the first screen does not pay for the others.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

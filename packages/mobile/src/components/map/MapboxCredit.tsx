@@ -26,10 +26,12 @@ export function MapboxCredit() {
           position: "absolute",
           right: 0,
           bottom: 0,
-          padding: "0 12px 0 4px",
-          borderTopLeftRadius: 8,
-          background: colors.card,
-          font: "10px/16px system-ui, sans-serif",
+          // Two short lines fit in the corner that the search circle leaves free.
+          width: 140,
+          margin: "0 10px 4px 0",
+          textAlign: "right",
+          font: "10px/12px system-ui, sans-serif",
+          textShadow: `0 0 3px ${colors.card}`,
         }}
       >
         {CREDITS.map(([text, href]) => (
@@ -38,7 +40,7 @@ export function MapboxCredit() {
             href={href}
             target="_blank"
             rel="noreferrer"
-            style={{ margin: 2, color: colors.secondaryText }}
+            style={{ display: "inline-block", marginLeft: 4, color: colors.secondaryText }}
           >
             {text}
           </a>

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import { toPixel } from "./camera";
 import {
@@ -19,7 +19,9 @@ const RIDER_STEP = 4;
 
 /** Each source keeps its identity until its own props change, so a step of the rider redraws only the rider. */
 export function useSources(scene: MapScene, ground: Ground): { sources: MapSources; placed: PlacedStop[] } {
-  const { pins, dots, selectedId, route, streets, rider, searchArea, marker } = scene;
+  const { dots, selectedId, route, streets, rider, searchArea, marker } = scene;
+  // Laying out the pins waits until the list beside the map has painted.
+  const pins = useDeferredValue(scene.pins, []);
   const riderAt = rider && toPixel(rider, ground.zoom);
   const x = riderAt && Math.round(riderAt.x / RIDER_STEP) * RIDER_STEP;
   const y = riderAt && Math.round(riderAt.y / RIDER_STEP) * RIDER_STEP;
