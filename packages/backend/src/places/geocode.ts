@@ -1,7 +1,7 @@
 import { foldText, metresBetween, type Point } from "@transit/core";
 
 import { streetKey } from "../timetable/names/placeKeys.ts";
-import type { Address, City, Street } from "../timetable/types.ts";
+import type { City, Street } from "../timetable/types.ts";
 
 /** In folded text: `הרצל 12`, `הרצל 12 ב`, `הרצל 12/3` and `12 herzl`. */
 const NUMBER_LAST = /^(?<street>.*?\D) ?(?<house>\d{1,4})(?: ?\p{L}| \d+)?$/u;
@@ -43,23 +43,21 @@ function closestStreet({ streets }: City, text: string): Street | undefined {
 }
 
 /** The stop nearest the middle, since the middle of a bent street is not on it. */
-function middleOf(addresses: Address[]): Point {
-  const mean = (axis: keyof Point) =>
-    addresses.reduce((sum, address) => sum + address[axis], 0) / addresses.length;
+function middleOf({ stops }: Street): Point {
+  const mean = (axis: keyof Point) => stops.reduce((sum, stop) => sum + stop[axis], 0) / stops.length;
   const middle = { lat: mean("lat"), lon: mean("lon") };
-  return addresses.reduce((best, next) =>
+  return stops.reduce((best, next) =>
     metresBetween(next, middle) < metresBetween(best, middle) ? next : best,
   );
 }
 
-function locateHouse({ addresses }: Street, house: number): Point {
-  const numbered = addresses
-    .flatMap(({ lat, lon, houseNumber }) =>
-      houseNumber === null ? [] : { lat, lon, gap: houseNumber - house },
-    )
+function locateHouse(street: Street, house: number): Point {
+  const numbered = street.stops
+    .filter((stop) => stop.houseNumber !== null && streetKey(stop.street.he) === street.keys[0])
+    .map(({ lat, lon, houseNumber }) => ({ lat, lon, gap: houseNumber! - house }))
     .sort((a, b) => Math.abs(a.gap) - Math.abs(b.gap));
   const [nearest] = numbered;
-  if (!nearest) return middleOf(addresses);
+  if (!nearest) return middleOf(street);
   const beyond = numbered.find(({ gap }) => gap * nearest.gap < 0);
   if (!beyond || metresBetween(nearest, beyond) > MAX_INTERPOLATION_M) return nearest;
   const share = nearest.gap / (nearest.gap - beyond.gap);
@@ -74,7 +72,7 @@ export function geocode(city: City, text: string): Point | undefined {
   for (const find of [exactStreet, closestStreet]) {
     // Some streets have a number in their name, so the whole text comes first.
     const whole = find(city, folded);
-    if (whole) return middleOf(whole.addresses);
+    if (whole) return middleOf(whole);
     const street = numbered && find(city, numbered.street!);
     if (street) return locateHouse(street, Number(numbered.house));
   }

@@ -29,19 +29,33 @@ export function describeStop(stop: Stop, lang: Language): z.infer<typeof stopSch
   };
 }
 
-/** A stop's JSON after its opening brace, encoded once in each language. */
+const utf8 = new TextEncoder();
+
+/** A stop's JSON without its closing brace, encoded once in each language. Buffer.from would pin its shared pool. */
 const encoders = new Map(
   LANGUAGES.map((lang) => [
     lang,
-    memoizeWeakly((stop: Stop) => Buffer.from(JSON.stringify(describeStop(stop, lang)).slice(1))),
+    memoizeWeakly((stop: Stop) => utf8.encode(JSON.stringify(describeStop(stop, lang)).slice(0, -1))),
   ]),
 );
 
+const LONGEST_ENDING = ',"distanceM":20000},'.length;
+
 export function nearbyStopsJson(found: StopAtDistance[], lang: Language): Buffer {
   const encode = encoders.get(lang)!;
-  const parts = found.flatMap(({ stop, distanceM }, index) => [
-    Buffer.from(`${index > 0 ? "," : ""}{"distanceM":${Math.round(distanceM)},`),
-    encode(stop),
-  ]);
-  return Buffer.concat([Buffer.from("["), ...parts, Buffer.from("]")]);
+  const json = Buffer.allocUnsafe(
+    found.reduce((size, { stop }) => size + encode(stop).length + LONGEST_ENDING, 2),
+  );
+  let at = json.write("[");
+  for (const [index, { stop, distanceM }] of found.entries()) {
+    const encoded = encode(stop);
+    json.set(encoded, at);
+    at += encoded.length;
+    at += json.write(
+      `,"distanceM":${Math.round(distanceM)}}${index < found.length - 1 ? "," : ""}`,
+      at,
+      "latin1",
+    );
+  }
+  return json.subarray(0, at + json.write("]", at));
 }

@@ -78,12 +78,11 @@ export type Call = {
   sequence: number;
 };
 
-export type Address = Point & { houseNumber: number | null };
-
 export type Street = {
-  /** Its spellings in every language, as `streetKey` folds them. */
+  /** Its spellings in every language, as `streetKey` folds them. The Hebrew comes first. */
   keys: string[];
-  addresses: Address[];
+  /** Those with an address on it, and those named after it. */
+  stops: Stop[];
 };
 
 export type City = {

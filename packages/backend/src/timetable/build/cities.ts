@@ -6,33 +6,31 @@ import { namesAPlace, placesIn, splitAtSlashes } from "../names/nameParts.ts";
 import { cityKeys, streetKey } from "../names/placeKeys.ts";
 import type { Translator } from "../names/translator.ts";
 import { totalTrips } from "../runs.ts";
-import type { Address, City, Name, Stop, Street } from "../types.ts";
+import type { City, Name, Stop, Street } from "../types.ts";
 
 /** A stop lies on the street of its address, and at the streets and places in its name. */
 function streetsOf(stops: Stop[], translate: Translator, keyOf: (text: string) => string): Street[] {
-  const streets = new Map<string, { keys: Set<string>; addresses: Map<Stop, Address> }>();
+  const streets = new Map<string, { keys: Set<string>; stops: Set<Stop> }>();
 
-  function add(name: Name, stop: Stop, houseNumber: number | null): void {
+  function add(name: Name, stop: Stop): void {
     const key = keyOf(name.he);
     if (!key) return;
-    const street = streets.get(key) ?? { keys: new Set(), addresses: new Map() };
+    const street = streets.get(key) ?? { keys: new Set(), stops: new Set() };
     streets.set(key, street);
     for (const language of LANGUAGES) street.keys.add(keyOf(name[language]) || key);
-    if (!street.addresses.has(stop))
-      street.addresses.set(stop, { lat: stop.lat, lon: stop.lon, houseNumber });
+    street.stops.add(stop);
   }
 
   for (const stop of stops) {
-    add(stop.street, stop, stop.houseNumber);
-    for (const part of splitAtSlashes(stop.name.he).filter(namesAPlace))
-      add(translate.street(part), stop, null);
+    add(stop.street, stop);
+    for (const part of splitAtSlashes(stop.name.he).filter(namesAPlace)) add(translate.street(part), stop);
     // One street is transliterated in several ways, and this stop may have another.
-    for (const place of placesIn(stop.name)) add(place, stop, null);
+    for (const place of placesIn(stop.name)) add(place, stop);
   }
-  return Array.from(streets.values(), ({ keys, addresses }) => ({
-    keys: [...keys],
-    addresses: [...addresses.values()],
-  })).sort((a, b) => b.addresses.length - a.addresses.length);
+  return Array.from(streets.values(), (street) => ({
+    keys: [...street.keys],
+    stops: [...street.stops],
+  })).sort((a, b) => b.stops.length - a.stops.length);
 }
 
 /** Every city that a stop names, the best served first, with its streets for the geocoder. */

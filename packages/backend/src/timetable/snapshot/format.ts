@@ -76,8 +76,11 @@ export type Rows = {
   starts: { run: number; days: Blob; seconds: Blob };
   shapes: { points: Blob };
   paths: { points: Blob };
+  /** `keys` is JSON, and `streets` is the JSON of StoredStreet[]. */
   cities: { name: number; keys: string; streets: string };
 };
+
+export type StoredStreet = [keys: string[], stops: number[]];
 
 export function toBlob(numbers: Int32Array): Blob {
   return new Uint8Array(numbers.buffer, numbers.byteOffset, numbers.byteLength);

@@ -1,8 +1,8 @@
 import { DatabaseSync } from "node:sqlite";
 
 import { linkStops } from "../runs.ts";
-import type { City, Line, Name, Network, Run, Stop, Street } from "../types.ts";
-import { APPLICATION_ID, fromBlob, type Rows, SNAPSHOT_VERSION } from "./format.ts";
+import type { City, Line, Name, Network, Run, Stop } from "../types.ts";
+import { APPLICATION_ID, fromBlob, type Rows, SNAPSHOT_VERSION, type StoredStreet } from "./format.ts";
 
 function checkFormat(database: DatabaseSync): void {
   const pragma = (name: string) => database.prepare(`PRAGMA ${name}`).get()?.[name];
@@ -46,6 +46,8 @@ function readNetwork(database: DatabaseSync): Network {
     runs: [],
   }));
 
+  const stopAt = (key: number) => stops[key]!;
+
   const lines = read("lines", (row): Line => ({
     id: row.id,
     formerIds: JSON.parse(row.formerIds) as string[],
@@ -66,7 +68,7 @@ function readNetwork(database: DatabaseSync): Network {
     routeId: row.routeId,
     trainNumber: row.trainNumber,
     destination: name(row.destination),
-    stops: Array.from(fromBlob(row.stops), (stop) => stops[stop]!),
+    stops: Array.from(fromBlob(row.stops)).map(stopAt),
     offsets: fromBlob(row.offsets),
     sequences: fromBlob(row.sequences),
     boardable: row.boardable,
@@ -83,7 +85,10 @@ function readNetwork(database: DatabaseSync): Network {
   const cities = read("cities", (row): City => ({
     name: name(row.name),
     keys: JSON.parse(row.keys) as string[],
-    streets: JSON.parse(row.streets) as Street[],
+    streets: (JSON.parse(row.streets) as StoredStreet[]).map(([keys, along]) => ({
+      keys,
+      stops: along.map(stopAt),
+    })),
   }));
   const [summary] = read("summary", ({ importedAt, firstDay, lastDay }) => ({
     importedAt,

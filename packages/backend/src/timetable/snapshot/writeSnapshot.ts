@@ -3,7 +3,7 @@ import { DatabaseSync } from "node:sqlite";
 
 import { memoize } from "../memoize.ts";
 import type { Name, Network, Polyline, Run } from "../types.ts";
-import { APPLICATION_ID, type Rows, SCHEMA, SNAPSHOT_VERSION, toBlob } from "./format.ts";
+import { APPLICATION_ID, type Rows, SCHEMA, SNAPSHOT_VERSION, type StoredStreet, toBlob } from "./format.ts";
 
 type Insert = <Table extends keyof Rows>(table: Table, row: Rows[Table]) => number;
 
@@ -86,7 +86,8 @@ function insertNetwork(insert: Insert, network: Network): void {
   }
   for (const path of network.paths) insert("paths", { points: toBlob(path) });
   for (const { name, keys, streets } of network.cities) {
-    insert("cities", { name: nameKey(name), keys: JSON.stringify(keys), streets: JSON.stringify(streets) });
+    const stored = streets.map((street): StoredStreet => [street.keys, street.stops.map(stopKey)]);
+    insert("cities", { name: nameKey(name), keys: JSON.stringify(keys), streets: JSON.stringify(stored) });
   }
 }
 
