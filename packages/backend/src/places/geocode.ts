@@ -1,7 +1,7 @@
 import { foldText, metresBetween, type Point } from "@transit/core";
 
 import { streetKey } from "../timetable/names/placeKeys.ts";
-import type { City, Street } from "../timetable/types.ts";
+import type { City, Stop, Street } from "../timetable/types.ts";
 
 /** In folded text: `הרצל 12`, `הרצל 12 ב`, `הרצל 12/3` and `12 herzl`. */
 const NUMBER_LAST = /^(?<street>.*?\D) ?(?<house>\d{1,4})(?: ?\p{L}| \d+)?$/u;
@@ -51,9 +51,14 @@ function middleOf({ stops }: Street): Point {
   );
 }
 
+/** The stops that have their address on it, as against those only named after it. */
+function addressesOn({ stops, keys }: Street): Stop[] {
+  return stops.filter((stop) => streetKey(stop.street.he) === keys[0]);
+}
+
 function locateHouse(street: Street, house: number): Point {
-  const numbered = street.stops
-    .filter((stop) => stop.houseNumber !== null && streetKey(stop.street.he) === street.keys[0])
+  const numbered = addressesOn(street)
+    .filter((stop) => stop.houseNumber !== null)
     .map(({ lat, lon, houseNumber }) => ({ lat, lon, gap: houseNumber! - house }))
     .sort((a, b) => Math.abs(a.gap) - Math.abs(b.gap));
   const [nearest] = numbered;
@@ -70,11 +75,12 @@ export function geocode(city: City, text: string): Point | undefined {
   const folded = foldText(text);
   const numbered = (NUMBER_LAST.exec(folded) ?? NUMBER_FIRST.exec(folded))?.groups;
   for (const find of [exactStreet, closestStreet]) {
-    // Some streets have a number in their name, so the whole text comes first.
     const whole = find(city, folded);
-    if (whole) return middleOf(whole);
     const street = numbered && find(city, numbered.street!);
-    if (street) return locateHouse(street, Number(numbered.house));
+    // The number is a house, unless it is part of a street's own name.
+    if (street && !(whole && addressesOn(whole).length > 0))
+      return locateHouse(street, Number(numbered.house));
+    if (whole) return middleOf(whole);
   }
   return undefined;
 }

@@ -84,6 +84,8 @@ export class FeedSource {
       this.log.progress(member, chunk.length);
     }
     readBlock(Buffer.concat([partialRow, Buffer.of(NEWLINE)]));
+    if (row.length < columns && !row.isBlankFrom(0))
+      throw new FeedError(`${table} is cut short, in line ${line}.`);
   }
 }
 

@@ -9,8 +9,8 @@ import { addCataloguesFromSideFile } from "./readSideFile.ts";
 import { readStops } from "./readStops.ts";
 import { readStopTimes } from "./readStopTimes.ts";
 import { readTranslations } from "./readTranslations.ts";
-import { readTrips } from "./readTrips.ts";
-import type { Day, Feed } from "./types.ts";
+import { readTrips, type Trip } from "./readTrips.ts";
+import type { Day, Feed, FeedId, FeedRun } from "./types.ts";
 
 const REQUIRED_TABLES = ["agency.txt", "routes.txt", "stops.txt", "trips.txt", "stop_times.txt"];
 const CALENDAR_TABLES = ["calendar.txt", "calendar_dates.txt"];
@@ -18,8 +18,17 @@ const TABLES = [...REQUIRED_TABLES, ...CALENDAR_TABLES, "shapes.txt", "translati
 
 export type FeedReading = { feed: Feed; skipped: Record<string, number>; notes: string[] };
 
+/** A few faulty rows are skipped, but a feed that is mostly faults must not replace a good timetable. */
+function faultOf(trips: Map<FeedId, Trip>, runs: FeedRun[]): string | undefined {
+  if (runs.length === 0) return "The feed has no usable trip.";
+  const uncalled = trips.values().reduce((count, trip) => count + Number(!trip.fragment), 0);
+  if (uncalled > trips.size / 2)
+    return `stop_times.txt has no calls for ${uncalled} of the ${trips.size} trips.`;
+  return undefined;
+}
+
 /** The tables that need every trip in memory, apart from the rest so that the trips can be freed. */
-async function readSchedule(source: FeedSource, path: string, keepFrom: Day): Promise<Omit<Feed, "shapes">> {
+async function readSchedule(source: FeedSource, path: string, keepFrom: Day) {
   const agencies = await readAgencies(source);
   const routes = await readRoutes(source, agencies);
   await addCataloguesFromSideFile(path, routes, source.log);
@@ -27,10 +36,12 @@ async function readSchedule(source: FeedSource, path: string, keepFrom: Day): Pr
   const stops = [...stopsById.values()];
   const trips = await readTrips(source, routes, await readServices(source, keepFrom));
   await readStopTimes(source, trips, new Map(stopsById.keys().map((id, index) => [id, index])));
+  const runs = collectRuns(trips.values(), stops, source.log);
   return {
+    fault: faultOf(trips, runs),
     agencies,
     stops,
-    runs: collectRuns(trips.values(), stops, source.log),
+    runs,
     translations: await readTranslations(source, { agencies, stops: stopsById, trips }),
   };
 }
@@ -47,6 +58,9 @@ export async function readFeed(
   if (missing.length > 0)
     throw new FeedError(`The zip is not a whole GTFS feed: it lacks ${missing.join(", ")}.`);
 
+  const empty = REQUIRED_TABLES.find((table) => members.get(table)?.size === 0);
+  if (empty) throw new FeedError(`${empty} is empty.`);
+
   const totalBytes = TABLES.reduce((sum, table) => sum + (members.get(table)?.size ?? 0), 0);
   let bytesRead = 0;
   const skipped: Record<string, number> = {};
@@ -59,11 +73,10 @@ export async function readFeed(
   if (members.has("frequencies.txt")) log.note("frequencies.txt is not read: each of its trips runs once.");
 
   const source = new FeedSource(members, log);
-  const schedule = await readSchedule(source, path, keepFrom);
-  if (schedule.runs.length === 0) {
+  const { fault, ...schedule } = await readSchedule(source, path, keepFrom);
+  if (fault) {
     const causes = Object.entries(skipped).map(([what, count]) => `${count} ${what}`);
-    const reason = causes.length > 0 ? `Skipped: ${causes.join("; ")}.` : "trips.txt has no rows.";
-    throw new FeedError(`The feed has no usable trip. ${reason}`);
+    throw new FeedError(causes.length > 0 ? `${fault} Skipped: ${causes.join("; ")}.` : fault);
   }
   const shapes = await readShapes(source, new Set(schedule.runs.map((run) => run.shapeId)));
   return { feed: { ...schedule, shapes }, skipped, notes };
