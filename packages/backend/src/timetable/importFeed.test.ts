@@ -112,7 +112,7 @@ describe("a feed that cannot be used names the cause", async () => {
     [/stops.txt twice/, { ...members, "old/stops.txt": members["stops.txt"] }],
     [
       /stops.txt has no stop_lat column/,
-      withRows("stops.txt", (rows) => rows.map(({ stop_lat: _, ...row }) => row)),
+      withRows("stops.txt", (rows) => formatTable(rows).replace("stop_lat", "lat")),
     ],
     [/with commas between/, withRows("stops.txt", (rows) => formatTable(rows).replaceAll(",", ";"))],
     [
@@ -124,6 +124,7 @@ describe("a feed that cannot be used names the cause", async () => {
       withRows("stop_times.txt", (rows) => formatTable(rows).slice(0, -12)),
     ],
     [/no calls for 4 of the 6 trips/, withRows("stop_times.txt", (rows) => rows.slice(0, 6))],
+    [/stops.txt end in CR alone/, withRows("stops.txt", (rows) => formatTable(rows).replaceAll("\n", ""))],
     [/stops.txt is empty/, withRows("stops.txt", () => "")],
     [
       /no usable trip.*6 trips of an unknown service/,

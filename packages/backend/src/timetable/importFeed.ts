@@ -61,6 +61,8 @@ export async function importFeed(options: ImportOptions): Promise<ImportReport> 
   onProgress?.({ step: "lines and stops", fraction: READING_SHARE });
   const { network, carriedDates } = buildNetwork(feed, readPrevious(previousPath, notes), now);
   if (carriedDates.length > 0) notes.push(`Kept from the previous timetable: ${carriedDates.join(", ")}.`);
+  if (network.cities.length === 0)
+    notes.push("No stop_desc names a city, so search by city will find nothing.");
   writeSnapshot(snapshotPath, network);
   onProgress?.({ step: "done", fraction: 1 });
 

@@ -6,6 +6,7 @@ import { FEED_LIMITS } from "./limits.ts";
 import { ABSENT, Row } from "./Row.ts";
 
 const NEWLINE = 10;
+const LONE_RETURN = /\r[^\r\n]/;
 const BYTE_ORDER_MARK = Buffer.from("\uFEFF");
 
 export type Header = {
@@ -49,6 +50,9 @@ export class FeedSource {
     const readBlock = (block: Buffer) => {
       if (!isUtf8(block)) throw new FeedError(`${table} is not UTF-8 text. Save it as UTF-8.`);
       row.load(block);
+      if (line === 0 && LONE_RETURN.test(block.toString("latin1"))) {
+        throw new FeedError(`The lines of ${table} end in CR alone. Save it with LF or CRLF.`);
+      }
       let at = line === 0 && block.subarray(0, 3).equals(BYTE_ORDER_MARK) ? 3 : 0;
       while (at < block.length) {
         const start = at;

@@ -2,9 +2,12 @@ import { expect, test } from "vitest";
 
 import { parseAddress, tidyName } from "./spelling.ts";
 
-test.each(["בי''ס", 'בי""ס', 'בי"ס', "בי״ס"])("the abbreviation mark is one mark: %s", (name) => {
-  expect(tidyName(name)).toBe('בי"ס');
-});
+test.each(["בי''ס", 'בי""ס', 'בי"ס', "בי״ס", "בי’’ס", "בי”ס\0"])(
+  "the abbreviation mark is one mark: %s",
+  (name) => {
+    expect(tidyName(name)).toBe('בי"ס');
+  },
+);
 
 test("an apostrophe that strayed to the start of a name goes back to its end", () => {
   expect(tidyName("'המלך ג'ורג")).toBe("המלך ג'ורג'");

@@ -1,12 +1,13 @@
 /** Typed in a left-to-right field, a name's closing apostrophe ends up at its start. */
 const MISPLACED_GERESH = /^'(.*[א-ת])$/;
 
-/** One mark for the Hebrew abbreviation, which the feeds write in four ways, and single spaces. */
+/** One mark for the Hebrew abbreviation, which the feeds write in several ways, and single spaces. */
 export function tidyName(text: string): string {
   return text
-    .replace(/''|""|״/g, '"')
-    .replaceAll("׳", "'")
-    .replace(/\s+/g, " ")
+    .normalize()
+    .replace(/[׳‘’]/g, "'")
+    .replace(/''|""|[״“”]/g, '"')
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()
     .replace(MISPLACED_GERESH, "$1'");
 }

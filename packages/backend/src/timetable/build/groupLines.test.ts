@@ -26,7 +26,7 @@ const routes = [
   { id: "901", type: 2, headsign: "613", calls: ["1", "2", "4"], departures: twice },
   { id: "902", type: 2, headsign: "612", calls: ["4", "1"] },
 ];
-const uncatalogued = routes.map(({ catalogue: _, ...route }) => route);
+const uncatalogued = routes.map((route) => ({ ...route, catalogue: undefined }));
 
 describe.each([
   ["the legacy format", routes, "legacy"],
@@ -77,6 +77,15 @@ test.each(["legacy", "tenDay"])("the catalogue joins variants that share few sto
   const school = { id: "103", number: "1", catalogue: "10001-1-ת", calls: ["21", "22"] };
   const timetable = await testTimetable({ stops, routes: [routes[0], school] }, dialect);
   expect(timetable.lineById("l-103").id).toBe("l-100");
+});
+
+test("without a catalogue, a way back by other streets is known by its ends", async () => {
+  const detour = ["31", "32", "33"].map((code, index) => ({ code, at: [1000, 2000 - index * 600] }));
+  const back = { id: "102", number: "1", calls: ["14", "31", "32", "33", "11"] };
+  const out = { id: "100", number: "1", calls: ["1", "41", "2", "42", "3", "4"] };
+  const between = ["41", "42"].map((code, index) => ({ code, at: [10, 450 + index * 900] }));
+  const timetable = await testTimetable({ stops: [...stops, ...detour, ...between], routes: [out, back] });
+  expect(timetable.lineById("l-100").opposite.id).toBe("l-102");
 });
 
 test("a damaged side file costs only the catalogue", async () => {

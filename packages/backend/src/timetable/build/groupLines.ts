@@ -89,10 +89,22 @@ function retracedShare(a: Line, b: Line): number {
   return retraced < 2 || retraced < countInOrder(positions.reverse()) ? 0 : retraced / shorter!.length;
 }
 
+/** One-way streets can part the two directions for most of the way. A loop's ends are no evidence. */
+function swapsEnds(a: Line, b: Line): boolean {
+  const endsOf = ({ runs }: Line) => [runs[0]!.stops[0]!, runs[0]!.stops.at(-1)!] as const;
+  const isNear = (x: Stop, y: Stop) => metresBetween(x, y) <= OPPOSITE_KERB_M;
+  const [[from, to], [otherFrom, otherTo]] = [endsOf(a), endsOf(b)];
+  return isNear(from, otherTo) && isNear(to, otherFrom) && !isNear(from, otherFrom);
+}
+
 function mostRetraced(line: Line, candidates: Line[], atLeast: number): Line | null {
   if (atLeast === 0 && candidates.length === 1) return candidates[0]!;
   const scored = candidates.map((other) => ({ other, share: retracedShare(line, other) }));
-  return scored.filter(({ share }) => share >= atLeast).sort((a, b) => b.share - a.share)[0]?.other ?? null;
+  return (
+    scored
+      .filter(({ other, share }) => share >= atLeast || swapsEnds(line, other))
+      .sort((a, b) => b.share - a.share)[0]?.other ?? null
+  );
 }
 
 const numberKey = (agencyId: string, shortName: string) => `${agencyId}\n${shortName}`;
