@@ -1,7 +1,6 @@
 import { Command, InvalidArgumentError, Option } from "commander";
 
 import manifest from "../../../../package.json" with { type: "json" };
-import { DEFAULT_REQUESTS_PER_SECOND } from "../integrations/siri/liveFeed.ts";
 import { DEFAULT_REQUESTS_PER_MINUTE } from "../server/rateLimit.ts";
 import { importCommand } from "./importCommand.ts";
 import { DEFAULT_DATA_DIR, serveCommand, startCommand } from "./serveCommand.ts";
@@ -14,7 +13,7 @@ const ENVIRONMENT_HELP = `
 Environment:
   SIRI_KEY                  the Ministry's key, which switches live times on
   SIRI_URL                  the live service's address, up to the "?"
-  SIRI_REQUESTS_PER_SECOND  this process's share of the live service (default: ${DEFAULT_REQUESTS_PER_SECOND})
+  SIRI_REQUESTS_PER_SECOND  this process's share of the live service
   GTFS_URL                  where "${MINISTRY}" is downloaded from
   GTFS_NETWORKS_URL         its side file (default: beside GTFS_URL)`;
 

@@ -1,19 +1,16 @@
-import { formatInTimeZone, fromZonedTime } from "date-fns-tz";
+import { MINUTE_MS } from "@transit/core";
 
-const MINUTE_MS = 60_000;
-const HALF_DAY_MS = 12 * 60 * MINUTE_MS;
+import { israelDayAt, serviceDayStart } from "../../timetable/serviceDays.ts";
+
 const LONGEST_RETRY_MS = 120 * MINUTE_MS;
 
-const ISRAEL = "Asia/Jerusalem";
-/** The Ministry rewrites its feed at about 03:45, and few ride before five. */
-const REFRESH_TIME = "04:30";
+/** 04:30 in Israel: the Ministry rewrites its feed at about 03:45, and few ride before five. */
+const REFRESH_TIME_MS = 270 * MINUTE_MS;
 
-function untilNextRefresh(nowMs: number): number {
-  for (let dayMs = nowMs; ; dayMs += HALF_DAY_MS) {
-    const date = formatInTimeZone(dayMs, ISRAEL, "yyyy-MM-dd");
-    const wait = fromZonedTime(`${date}T${REFRESH_TIME}`, ISRAEL).getTime() - nowMs;
-    if (wait > 0) return wait;
-  }
+function untilNextRefresh(now: number): number {
+  const today = israelDayAt(now);
+  const waitFor = (day: number) => serviceDayStart(day) + REFRESH_TIME_MS - now;
+  return waitFor(today) > 0 ? waitFor(today) : waitFor(today + 1);
 }
 
 interface DailyRefresh {
