@@ -5,6 +5,8 @@ import { execSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { basename, join, resolve } from "node:path";
 
+import { undoGlobalLink } from "./undoGlobalLink.js";
+
 const TOOLCHAIN = "-p node@24.24.0 -p pnpm@10.34.11";
 const ROOT = resolve(import.meta.dirname, "..");
 
@@ -51,6 +53,7 @@ const INSTALL = ["install", "--frozen-lockfile", "--ignore-scripts", "--prod=fal
 
 const setup = () => pnpm(INSTALL, onStderr);
 const buildWeb = () => node(BUILD_WEB, [], onStderr);
+const bundle = () => node("scripts/bundle.ts", [], onStderr);
 const proxy = () => node(PROXY, args, inCallersFolder);
 
 const TASKS = {
@@ -60,7 +63,7 @@ const TASKS = {
   proxy: [setup, proxy],
   test: [setup, () => pnpm(["run", "check"])],
   bench: [setup, () => node("bench/main.ts", args, inCallersFolder)],
-  prepare: [setup, buildWeb, () => node("scripts/bundle.ts", [], onStderr)],
+  prepare: [setup, buildWeb, bundle, () => undoGlobalLink(ROOT, env)],
 };
 
 for (const step of TASKS[task]) await step();
