@@ -52,7 +52,8 @@ const pnpm = (pnpmArgs, options) =>
 const INSTALL = ["install", "--frozen-lockfile", "--ignore-scripts", "--prod=false", "--loglevel=error"];
 
 const setup = () => pnpm(INSTALL, onStderr);
-const buildWeb = () => node(BUILD_WEB, [], onStderr);
+// The proxy serves this build and lets it call no other, so an address set for a phone stays out of it.
+const buildWeb = () => node(BUILD_WEB, [], { ...onStderr, env: { ...env, PROXY_URL: "" } });
 const bundle = () => node("scripts/bundle.ts", [], onStderr);
 const proxy = () => node(PROXY, args, inCallersFolder);
 
