@@ -32,6 +32,9 @@ env.PATH = execSync(`npx --yes --prefer-offline ${TOOLCHAIN} -- node -p process.
 
 let running;
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => running?.kill(signal));
+// A signal to npm alone ends the shell that it started, and goes no further.
+const shell = process.ppid;
+setInterval(() => process.ppid !== shell && running?.kill(), 200).unref();
 
 async function run(command, commandArgs, options) {
   running = spawn(command, commandArgs, { cwd: ROOT, env, stdio: "inherit", ...options });

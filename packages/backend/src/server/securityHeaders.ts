@@ -10,8 +10,8 @@ const setHeaders = helmet({
     useDefaults: false,
     directives: {
       defaultSrc: ["'self'"],
-      // react-native-web writes its styles inline. Scripts get no such leave.
-      styleSrc: ["'self'", "'unsafe-inline'"],
+      // react-native-web writes its styles inline, and Mapbox's logo comes in its stylesheet.
+      styleSrc: ["'self'", "'unsafe-inline'", MAPBOX],
       imgSrc: ["'self'", "data:", "blob:", MAPBOX],
       connectSrc: ["'self'", MAPBOX],
       workerSrc: ["'self'", "blob:"],
