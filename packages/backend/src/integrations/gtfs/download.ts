@@ -36,18 +36,26 @@ interface DownloadRequest {
 
 /** Saves `url` at `path`, or returns nothing when the server still has the `known` edition. */
 export async function downloadZip(request: DownloadRequest): Promise<Edition | undefined> {
+  const connection = new AbortController();
   try {
-    return await transfer(request);
+    return await transfer(
+      request,
+      AbortSignal.any([connection.signal, AbortSignal.timeout(MAX_DOWNLOAD_MS)]),
+    );
   } catch (error) {
     const { host, pathname } = new URL(request.url);
     throw new FeedError(`Could not download ${host}${pathname}: ${reasonOf(error as Error)}.`);
+  } finally {
+    // A refused reply that was never read would hold its connection open.
+    connection.abort();
   }
 }
 
-async function transfer({ url, path, known, maxBytes = FEED_LIMITS.zipBytes, onProgress }: DownloadRequest) {
+async function transfer(request: DownloadRequest, signal: AbortSignal) {
+  const { url, path, known, maxBytes = FEED_LIMITS.zipBytes, onProgress } = request;
   // Always a GET: the Ministry answers HEAD with a web page.
   const response = await fetch(url, {
-    signal: AbortSignal.timeout(MAX_DOWNLOAD_MS),
+    signal,
     headers: {
       "user-agent": "transit-realtime",
       "accept-encoding": "identity",
