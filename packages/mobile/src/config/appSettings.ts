@@ -8,3 +8,5 @@ const extra: Extra = Constants.expoConfig?.extra ?? {};
 export const PROXY_URL = extra.proxyUrl ?? "";
 
 export const MAPBOX_TOKEN = extra.mapboxToken ?? "";
+
+export const HAS_BASEMAP = MAPBOX_TOKEN !== "";

@@ -3,6 +3,7 @@ export const lightColors = {
   page: "#f5f7f9",
   card: "#ffffff",
   sunken: "#eaeef2",
+  chosen: "#ffffff",
   hairline: "#e2e6eb",
   text: "#1b2430",
   secondaryText: "#5d6876",
@@ -25,6 +26,7 @@ export const lightColors = {
   mapStreet: "#d3dbe4",
   scrim: "rgba(27, 36, 48, 0.45)",
   shadow: "rgba(38, 66, 104, 0.09)",
+  raisedShadow: "rgba(38, 66, 104, 0.22)",
 };
 
 export type Colors = typeof lightColors;
@@ -33,6 +35,7 @@ export const darkColors: Colors = {
   page: "#0f1621",
   card: "#182231",
   sunken: "#212d3f",
+  chosen: "#1a4470",
   hairline: "#2a3648",
   text: "#eaf1f8",
   secondaryText: "#9fb0c2",
@@ -55,4 +58,5 @@ export const darkColors: Colors = {
   mapStreet: "#2f3f55",
   scrim: "rgba(6, 12, 20, 0.6)",
   shadow: "rgba(0, 0, 0, 0.3)",
+  raisedShadow: "rgba(0, 0, 0, 0.55)",
 };

@@ -19,3 +19,11 @@ export const typeScale = {
   title: { fontSize: 22, lineHeight: 28, fontWeight: "800" },
   figure: { fontSize: 20, lineHeight: 24, fontWeight: "800", fontVariant: ["tabular-nums"] },
 } satisfies Record<string, TextStyle>;
+
+/** The padding and spacing of a screen's scrolling content. */
+export const scrollContent = {
+  gap: space.md,
+  paddingHorizontal: space.gutter,
+  paddingTop: space.xs,
+  paddingBottom: space.xl,
+} as const;

@@ -1,0 +1,64 @@
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { leftToRight } from "@/lib/bidi";
+import { themedStyles } from "@/theme/themedStyles";
+import { corners, space } from "@/theme/tokens";
+import type { Mode } from "@/types/transit";
+
+import { MODE_GLYPHS } from "./modeGlyphs";
+
+const INKS = { tinted: "onTint", filled: "onFilled", dimmed: "secondaryText" } as const;
+
+type Props = {
+  line: { shortName: string; mode: Mode };
+  tone?: keyof typeof INKS;
+  /** Small words after the number, such as the operator. */
+  note?: string;
+  large?: boolean;
+};
+
+/** A line's number, or its vehicle's glyph when it has none, as a train does. */
+export function LineChip({ line: { shortName, mode }, tone = "tinted", note, large }: Props) {
+  const styles = useStyles();
+  const ink = INKS[tone];
+  return (
+    <View style={[styles.chip, styles[tone], large && styles.large]}>
+      {shortName === "" ? (
+        <Icon glyph={MODE_GLYPHS[mode]} size={large ? 20 : 15} color={ink} />
+      ) : (
+        <Text variant={large ? "rowTitle" : "label"} color={ink}>
+          {/^\d+$/.test(shortName) ? shortName : leftToRight(shortName)}
+        </Text>
+      )}
+      {note ? (
+        <Text variant="micro" color={ink} style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    minWidth: 32,
+    minHeight: 24,
+    maxWidth: "100%",
+    paddingHorizontal: 7,
+    // Every tone has the border, so that dimming moves nothing.
+    borderWidth: 1,
+    borderColor: "transparent",
+    borderRadius: corners.pill,
+  },
+  large: { minWidth: 52, minHeight: 34 },
+  note: { flexShrink: 1, fontWeight: "400" },
+  tinted: { backgroundColor: colors.tint },
+  filled: { backgroundColor: colors.filled },
+  dimmed: { borderColor: colors.secondaryText, borderStyle: "dashed" },
+}));

@@ -1,0 +1,35 @@
+import type { Language } from "@transit/core";
+import { reloadAppAsync } from "expo";
+import { useLocales } from "expo-localization";
+import { useEffect, useRef } from "react";
+import { I18nManager, Platform } from "react-native";
+
+import { isRightToLeft, resolveLanguage } from "@/i18n/language";
+import { settingsStore, useSettings } from "@/store/settings";
+
+async function restartInNewDirection(): Promise<void> {
+  await settingsStore.save();
+  // With the choice unsaved, a restart would undo it.
+  if (!settingsStore.useStore.getState().saveFailed) await reloadAppAsync();
+}
+
+/** The language to speak, with the platform's own direction kept in step. */
+export function useAppLanguage(): Language {
+  const deviceCodes = useLocales().map((locale) => locale.languageCode);
+  const language = resolveLanguage(useSettings().language, deviceCodes);
+  const isRtl = isRightToLeft(language);
+  const startedRtl = useRef(isRtl);
+
+  useEffect(() => {
+    if (Platform.OS === "web") {
+      Object.assign(document.documentElement, { lang: language, dir: isRtl ? "rtl" : "ltr" });
+      return;
+    }
+    I18nManager.allowRTL(isRtl);
+    I18nManager.forceRTL(isRtl);
+    // The root view mirrors at once; native controls follow only after a restart. Never at start, which could loop.
+    if (isRtl !== startedRtl.current) void restartInNewDirection();
+  }, [language, isRtl]);
+
+  return language;
+}

@@ -1,0 +1,5 @@
+import type { Messages } from "../message";
+
+export const settings = {
+  tab: { en: "Settings", he: "הגדרות", ar: "الإعدادات" },
+} as const satisfies Messages;

@@ -1,0 +1,66 @@
+import type { Stop, StopLine } from "@/types/transit";
+
+import type { AnswerKey } from "./keys";
+
+export type SavedAnswer = { key: AnswerKey; savedAtMs: number; data: unknown };
+
+type PackedStop = Omit<Stop, "lines" | "lineRefs"> & { lines: number[] };
+
+type Packed = { version: number; lines: StopLine[]; stops: PackedStop[]; answers: SavedAnswer[] };
+
+const FORMAT_VERSION = 1;
+
+/** Applies `convert` to each stop of an answer that is a stop or a list of them. */
+function convertStops<From>({ key, data }: SavedAnswer, convert: (stop: From) => unknown): unknown {
+  if (key[1] === "stopsIn") return (data as From[]).map(convert);
+  return key[1] === "stop" && data !== null ? convert(data as From) : data;
+}
+
+/** A list of JSON texts in which each stands once. */
+function createTable() {
+  const indexes = new Map<string, number>();
+  let length = 0;
+  return {
+    add(row: unknown): number {
+      const text = JSON.stringify(row);
+      if (!indexes.has(text)) length += text.length + 1;
+      const index = indexes.get(text) ?? indexes.size;
+      indexes.set(text, index);
+      return index;
+    },
+    rows: () => indexes.size,
+    length: () => length,
+    firstRows: (count: number) => `[${[...indexes.keys()].slice(0, count).join(",")}]`,
+  };
+}
+
+/** The newest answers that fit in about `maxLength` characters, with each stop and line written once. */
+export function packAnswers(saved: SavedAnswer[], maxLength: number): string {
+  const lines = createTable();
+  const stops = createTable();
+  const answers = createTable();
+  // The distance is from a cell's centre and the references repeat the lines, so neither is kept.
+  const packStop = ({ lineRefs: _refs, distanceM: _distance, ...stop }: Stop & { distanceM?: number }) =>
+    stops.add({ ...stop, lines: stop.lines.map(lines.add) });
+
+  let kept = { lines: 0, stops: 0, answers: 0 };
+  for (const answer of [...saved].sort((a, b) => b.savedAtMs - a.savedAtMs)) {
+    answers.add({ ...answer, data: convertStops(answer, packStop) });
+    if (lines.length() + stops.length() + answers.length() > maxLength) break;
+    kept = { lines: lines.rows(), stops: stops.rows(), answers: answers.rows() };
+  }
+  return `{"version":${FORMAT_VERSION},"lines":${lines.firstRows(kept.lines)},"stops":${stops.firstRows(kept.stops)},"answers":${answers.firstRows(kept.answers)}}`;
+}
+
+export function unpackAnswers(text: string): SavedAnswer[] {
+  const packed: Packed = JSON.parse(text);
+  if (packed.version !== FORMAT_VERSION) return [];
+  const stops = packed.stops.map((stop): Stop => {
+    const lines = stop.lines.flatMap((index) => packed.lines[index] ?? []);
+    return { ...stop, lines, lineRefs: lines.map((line) => line.id) };
+  });
+  return packed.answers.map((answer) => ({
+    ...answer,
+    data: convertStops(answer, (index: number) => stops[index]),
+  }));
+}

@@ -1,0 +1,62 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { QueryClient } from "@tanstack/react-query";
+
+import { TIMES_REFRESH_MS } from "@/lib/countdown";
+
+import type { AnswerKey } from "./keys";
+import { packAnswers, unpackAnswers } from "./packedAnswers";
+
+// Hebrew and Arabic take two bytes a character, so a key stays under Android's 2 MB and both under 3 MB.
+const SAVED_SHELVES = [
+  { name: "timetable", maxLength: 800_000, maxAgeMs: Infinity },
+  { name: "times", maxLength: 50_000, maxAgeMs: TIMES_REFRESH_MS },
+] as const;
+
+type SavedShelf = (typeof SAVED_SHELVES)[number];
+
+// Answers come in bursts, and the screen should be drawn before they are written.
+const SAVE_DELAY_MS = 1000;
+
+async function restoreShelf(client: QueryClient, shelf: SavedShelf): Promise<void> {
+  const text = await AsyncStorage.getItem(`cache.${shelf.name}`);
+  for (const { key, savedAtMs, data } of text === null ? [] : unpackAnswers(text)) {
+    if (Date.now() - savedAtMs < shelf.maxAgeMs) client.setQueryData(key, data, { updatedAt: savedAtMs });
+  }
+}
+
+function saveShelf(client: QueryClient, shelf: SavedShelf): Promise<void> {
+  const answers = client
+    .getQueryCache()
+    .findAll({ queryKey: [shelf.name], predicate: ({ state }) => state.data !== undefined })
+    .map(({ queryKey, state }) => ({
+      key: queryKey as AnswerKey,
+      savedAtMs: state.dataUpdatedAt,
+      data: state.data,
+    }));
+  return AsyncStorage.setItem(`cache.${shelf.name}`, packAnswers(answers, shelf.maxLength));
+}
+
+/** A cache that cannot be read is only a cache: the app starts without it. */
+export async function restoreAnswers(client: QueryClient): Promise<void> {
+  await Promise.allSettled(SAVED_SHELVES.map((shelf) => restoreShelf(client, shelf)));
+}
+
+/** Saves each fetched answer, and keeps one whose refresh failed, until the returned function is called. */
+export function keepAnswersSaved(client: QueryClient): () => void {
+  const timers = new Map<SavedShelf, ReturnType<typeof setTimeout>>();
+  const unsubscribe = client.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated" || event.action.type !== "success" || event.action.manual) return;
+    const shelf = SAVED_SHELVES.find(({ name }) => name === event.query.queryKey[0]);
+    if (!shelf || timers.has(shelf)) return;
+    const save = () => {
+      timers.delete(shelf);
+      // On a full disk the answers stay in memory.
+      saveShelf(client, shelf).catch(() => {});
+    };
+    timers.set(shelf, setTimeout(save, SAVE_DELAY_MS));
+  });
+  return () => {
+    unsubscribe();
+    timers.forEach(clearTimeout);
+  };
+}
