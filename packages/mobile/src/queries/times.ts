@@ -33,6 +33,7 @@ export type Departures = {
   liveStatus: LiveStatus | undefined;
   /** True when missing times are not on their way. */
   areUnavailable: boolean;
+  failed: boolean;
   /** On the proxy's clock. */
   nowMs: number;
   reload: () => void;
@@ -58,6 +59,7 @@ export function useDepartures(stopIds: readonly string[]): Departures {
     byStop,
     liveStatus: batch?.liveStatus,
     areUnavailable: context.isOffline || query.isError,
+    failed: query.isError,
     nowMs: context.nowMs + (batch?.clockSkewMs ?? 0),
     reload: () => void (stopIds.length > 0 && query.refetch()),
   };

@@ -17,13 +17,13 @@ import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MAPBOX_TOKEN } from "@/config/appSettings";
+import { HAS_BASEMAP } from "@/config/appSettings";
 
 import { MAX_ZOOM, MIN_ZOOM, toPosition } from "./camera";
 import { CAMERA_MOVE_MS, type MapCanvasProps } from "./canvasTypes";
 import { MAP_IMAGES } from "./mapImages";
 import { BASEMAP_STYLES, MAP_LAYERS, type MapLayer, type Scheme } from "./mapLayers";
 import { SOURCE_IDS, SOURCE_TOLERANCE, type SourceId } from "./mapSources";
-import { HAS_BASEMAP } from "./mapSupport";
 import { IMAGE_SCALE } from "./pinGeometry";
 
 if (HAS_BASEMAP) {

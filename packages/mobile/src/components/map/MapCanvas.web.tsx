@@ -1,9 +1,10 @@
 import { type CSSProperties, useEffect, useEffectEvent, useRef, useState } from "react";
 
+import { HAS_BASEMAP } from "@/config/appSettings";
+
 import { type BrowserMap, openBrowserMap } from "./browserMap";
 import type { MapCanvasProps } from "./canvasTypes";
 import { MapboxCredit } from "./MapboxCredit";
-import { HAS_BASEMAP } from "./mapSupport";
 
 const FILL: CSSProperties = { position: "absolute", inset: 0 };
 

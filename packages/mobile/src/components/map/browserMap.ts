@@ -1,13 +1,13 @@
 import type * as MapLibre from "maplibre-gl";
 
 import { MAPBOX_TOKEN } from "@/config/appSettings";
+import { HAS_BASEMAP } from "@/config/appSettings";
 
 import { MAX_ZOOM, MIN_ZOOM, toPosition } from "./camera";
 import { CAMERA_MOVE_MS, type MapCanvasProps } from "./canvasTypes";
 import { MAP_IMAGES } from "./mapImages";
 import { BASEMAP_STYLES, MAP_LAYERS } from "./mapLayers";
 import { SOURCE_IDS, SOURCE_TOLERANCE } from "./mapSources";
-import { HAS_BASEMAP } from "./mapSupport";
 import { IMAGE_SCALE } from "./pinGeometry";
 
 type Picture = Pick<MapCanvasProps, "camera" | "sources" | "scheme">;

@@ -1,5 +1,7 @@
 import { useDeferredValue, useMemo } from "react";
 
+import { HAS_BASEMAP } from "@/config/appSettings";
+
 import { toPixel } from "./camera";
 import {
   circleSource,
@@ -10,7 +12,6 @@ import {
   pinSource,
   riderSource,
 } from "./mapSources";
-import { HAS_BASEMAP } from "./mapSupport";
 import { type Ground, layOutPins, type PlacedStop } from "./pinLayout";
 import type { MapScene } from "./types";
 

@@ -1,0 +1,88 @@
+import Radio from "lucide-react-native/icons/radio";
+import { useWindowDimensions, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/i18n/localeContext";
+import { themedStyles } from "@/theme/themedStyles";
+import { corners, space } from "@/theme/tokens";
+import type { Arrival } from "@/types/transit";
+
+import { Countdown } from "./Countdown";
+import { LineChip } from "./LineChip";
+
+export const NEXT_BUS_COUNT = 3;
+
+const SLOT = { width: 92, height: 42 };
+
+function NextBus({ arrival }: { arrival: Arrival }) {
+  const styles = useStyles();
+  const { t } = useLocale();
+  return (
+    <>
+      <View style={styles.line}>
+        <LineChip line={arrival} tone="filled" />
+        <Countdown arrival={arrival} />
+      </View>
+      <View style={styles.line}>
+        {arrival.isLive && <Icon glyph={Radio} size={12} color="liveText" />}
+        <Text variant="micro" color={arrival.isLive ? "liveText" : "secondaryText"} style={styles.source}>
+          {t(arrival.isLive ? "transit.live" : "transit.scheduled")}
+        </Text>
+        {arrival.lastBeforeGap && (
+          <Text variant="micro" color="warningText" style={styles.last}>
+            {t("transit.last")}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+type Props = {
+  arrivals: readonly Arrival[];
+  /** Said when there are none. With neither, the times are on their way. */
+  otherwise: string | undefined;
+};
+
+/** Every slot keeps its room, filled or not, so that the list does not move when times land. */
+export function NextBuses({ arrivals, otherwise }: Props) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const size = { flexBasis: SLOT.width * fontScale, minHeight: SLOT.height * fontScale };
+  const isEmpty = arrivals.length === 0;
+  return (
+    <View style={styles.slots}>
+      {Array.from({ length: NEXT_BUS_COUNT }, (_, slot) => (
+        <View key={slot} style={[styles.slot, size]}>
+          {arrivals[slot] && <NextBus arrival={arrivals[slot]} />}
+          {isEmpty && otherwise === undefined && <View style={styles.awaited} />}
+        </View>
+      ))}
+      {isEmpty && otherwise !== undefined && (
+        <View style={styles.otherwise}>
+          <Text variant="label" color="secondaryText">
+            {otherwise}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slots: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  slot: { flexGrow: 1, justifyContent: "center", gap: 2 },
+  line: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  source: { fontWeight: "400" },
+  last: { paddingHorizontal: space.xs, borderRadius: corners.pill, backgroundColor: colors.warningTint },
+  awaited: { width: "75%", height: 24, borderRadius: corners.pill, backgroundColor: colors.page },
+  otherwise: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "center",
+    paddingHorizontal: space.md,
+    borderRadius: corners.field,
+    backgroundColor: colors.page,
+  },
+}));

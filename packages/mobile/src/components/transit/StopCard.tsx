@@ -1,0 +1,98 @@
+import { memo } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Touchable } from "@/components/ui/Touchable";
+import { useLocale } from "@/i18n/localeContext";
+import { chipsOf, isIdle } from "@/lib/lineChips";
+import { openStop } from "@/lib/links";
+import { type Precision, walkMinutes } from "@/lib/walking";
+import { themedStyles } from "@/theme/themedStyles";
+import { space } from "@/theme/tokens";
+import type { Stop, StopDepartures } from "@/types/transit";
+
+import { FoldButton } from "./FoldButton";
+import { LineChip } from "./LineChip";
+import { NEXT_BUS_COUNT, NextBuses } from "./NextBuses";
+import { StopHeading } from "./StopHeading";
+import { isDropOffOnly, noBusesPhrase, spokenBus, spokenLines, stopDistancePhrase } from "./stopPhrases";
+import { FOLD_BUTTON_WIDTH, useFoldedChips } from "./useFoldedChips";
+
+type Props = {
+  stop: Stop;
+  distanceM: number;
+  precision: Precision;
+  /** Undefined while the times are on their way. */
+  times: StopDepartures | "unavailable" | undefined;
+  nowMs: number;
+  /** Show only this line's buses. */
+  lineId: string | undefined;
+};
+
+export const StopCard = memo(function StopCard({ stop, distanceM, precision, times, nowMs, lineId }: Props) {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const { fontScale } = useWindowDimensions();
+  const chips = chipsOf(stop.lines);
+  const { shown, foldedCount, isOpen, toggle } = useFoldedChips(chips, !isDropOffOnly(stop));
+
+  const arrivals = typeof times === "object" ? times.arrivals : undefined;
+  const buses = (arrivals ?? [])
+    .filter((arrival) => lineId === undefined || arrival.lineId === lineId)
+    .slice(0, NEXT_BUS_COUNT);
+  const noBuses = buses.length > 0 ? undefined : noBusesPhrase(t, stop, times, nowMs, lineId);
+  const distance = stopDistancePhrase(t, distanceM, precision);
+  const walk = precision === "unknown" ? undefined : walkMinutes(distanceM);
+
+  const spokenService = [...buses.map((bus) => spokenBus(t, bus)), noBuses, spokenLines(t, chips, arrivals)];
+  const spoken = [
+    stop.name,
+    stop.mode !== "bus" && t(`transit.${stop.mode}`),
+    stop.towards !== null && t("transit.towards", { place: stop.towards }),
+    distance,
+    walk !== undefined && t("transit.walkSpoken", { count: walk }),
+    t("transit.stopCode", { code: stop.code }),
+    ...spokenService,
+  ];
+
+  return (
+    <Card>
+      <Touchable
+        testID="stop-row"
+        aria-label={spoken.filter(Boolean).join(", ")}
+        onPress={() => openStop(stop.id)}
+        style={styles.row}
+      >
+        <StopHeading
+          stop={stop}
+          distance={distance}
+          walk={walk === undefined ? undefined : t("transit.walkShort", { minutes: walk })}
+        />
+        <NextBuses arrivals={buses} otherwise={noBuses} />
+        <View style={[styles.chips, foldedCount > 0 && { paddingEnd: FOLD_BUTTON_WIDTH * fontScale }]}>
+          {shown.map(({ chip, note }) => (
+            <LineChip
+              key={chip.key}
+              line={chip}
+              note={note}
+              tone={isIdle(chip, arrivals) ? "dimmed" : "tinted"}
+            />
+          ))}
+        </View>
+      </Touchable>
+      {foldedCount > 0 && <FoldButton count={foldedCount} isOpen={isOpen} onPress={toggle} />}
+    </Card>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.xs,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));

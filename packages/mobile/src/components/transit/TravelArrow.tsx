@@ -1,0 +1,13 @@
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+
+/** Points as the stop's pin does on the map, where north is up, so it never mirrors. */
+export function TravelArrow({ bearing }: { bearing: number }) {
+  return (
+    <View style={{ transform: [{ rotate: `${bearing}deg` }] }}>
+      <Icon glyph={ArrowUp} size={14} color="blueText" />
+    </View>
+  );
+}

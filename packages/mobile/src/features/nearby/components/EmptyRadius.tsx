@@ -1,0 +1,32 @@
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
+import { useLocale } from "@/i18n/localeContext";
+import { distancePhrase } from "@/i18n/transitPhrases";
+import { useHealth } from "@/queries/health";
+
+import { SearchInsteadButton } from "./SearchInsteadButton";
+
+// How far the proxy looks for the nearest stops.
+const REACH_M = 20_000;
+
+type Props = { radiusM: number; hasStopsBeyond: boolean; onGoToDemo: () => void };
+
+export function EmptyRadius({ radiusM, hasStopsBeyond, onGoToDemo }: Props) {
+  const { t } = useLocale();
+  const isDemo = useHealth()?.demo;
+  const title = t("nearby.noneWithin", { radius: distancePhrase(t, hasStopsBeyond ? radiusM : REACH_M) });
+  const demoButton = isDemo && <Button label={t("nearby.goToDemo")} onPress={onGoToDemo} />;
+  return hasStopsBeyond ? (
+    <Notice glyph={MapPinOff} title={title}>
+      {demoButton}
+    </Notice>
+  ) : (
+    <EmptyState glyph={MapPinOff} title={title} detail={t("nearby.noneAtAll")}>
+      {demoButton}
+      <SearchInsteadButton />
+    </EmptyState>
+  );
+}

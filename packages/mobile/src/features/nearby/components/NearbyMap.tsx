@@ -1,0 +1,101 @@
+import { useQuery } from "@tanstack/react-query";
+import type { Point } from "@transit/core";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { TransitMap } from "@/components/map/TransitMap";
+import { Button } from "@/components/ui/Button";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { useLocale } from "@/i18n/localeContext";
+import { areaAround } from "@/lib/gridCell";
+import { openStop } from "@/lib/links";
+import type { Ranking } from "@/lib/rankStops";
+import { useAsk } from "@/queries/questions";
+import { useStreetsAround } from "@/queries/stops";
+import { themedStyles } from "@/theme/themedStyles";
+import { corners, space } from "@/theme/tokens";
+
+import type { Focus } from "../lib/focus";
+
+// The header, the section heading, two stop cards and the tab bar, which the map must leave room for.
+const REST_OF_SCREEN = 580;
+
+type Props = {
+  focus: Focus;
+  ranking: Ranking;
+  lineId: string | undefined;
+  /** With no point, back to the rider. */
+  onChoose: (point?: Point) => void;
+};
+
+export function NearbyMap({ focus: { origin, radiusM, rider, isChosen }, ranking, lineId, onChoose }: Props) {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const streets = useStreetsAround(origin, radiusM);
+  const pins = ranking.rows.map(({ stop }) => stop);
+  const route = useQuery({
+    ...useAsk()("route", lineId ?? "", pins[0]?.id),
+    enabled: lineId !== undefined && pins.length > 0,
+  });
+
+  // The camera follows the rider cell by cell, unless they are looking somewhere else.
+  const cell = areaAround(origin, radiusM);
+  const [recentres, setRecentres] = useState(0);
+  const [pan, setPan] = useState<{ center: Point; frameKey: string }>();
+  const isShowingFarStops = ranking.areBeyondRadius && pins.length > 0;
+  const key = pan?.frameKey ?? [cell.lat, cell.lon, radiusM, isShowingFarStops, recentres].join();
+
+  function choose(point?: Point): void {
+    setPan(undefined);
+    setRecentres(recentres + 1);
+    onChoose(point);
+  }
+
+  return (
+    <View>
+      <TransitMap
+        label={t("nearby.map")}
+        frame={isShowingFarStops ? { key, points: [origin, ...pins] } : { key, center: origin, radiusM }}
+        pins={pins}
+        streets={streets}
+        route={lineId === undefined ? undefined : route.data?.shape.coordinates}
+        rider={rider}
+        searchArea={{ center: origin, radiusM }}
+        marker={isChosen ? origin : undefined}
+        onPressStop={openStop}
+        onPan={(center) => setPan({ center, frameKey: key })}
+        style={{ height: Math.min(320, Math.max(180, height - insets.top - insets.bottom - REST_OF_SCREEN)) }}
+      />
+      <View style={styles.controls}>
+        <View style={styles.search}>
+          {pan && <Button label={t("nearby.searchArea")} onPress={() => choose(pan.center)} />}
+        </View>
+        <RoundButton
+          tone="raised"
+          glyph={LocateFixed}
+          label={t("nearby.recentre")}
+          onPress={() => choose()}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  controls: {
+    position: "absolute",
+    top: space.sm,
+    start: space.sm,
+    end: space.sm,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    gap: space.sm,
+    pointerEvents: "box-none",
+  },
+  search: { flexShrink: 1, borderRadius: corners.pill, boxShadow: `0 2px 8px ${colors.raisedShadow}` },
+}));

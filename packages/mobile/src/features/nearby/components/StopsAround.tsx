@@ -1,0 +1,125 @@
+import { DEMO_CENTER, type Point } from "@transit/core";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useDeferredValue, useState } from "react";
+
+import { LoadStatus } from "@/components/layout/LoadStatus";
+import { Screen } from "@/components/layout/Screen";
+import { CAN_SHOW_MAP } from "@/components/map/mapSupport";
+import { StopList } from "@/components/transit/StopList";
+import { useVisibleDepartures } from "@/components/transit/useVisibleDepartures";
+import { Button } from "@/components/ui/Button";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/i18n/localeContext";
+import { liveGapPhrase } from "@/i18n/transitPhrases";
+import { useIsOffline } from "@/queries/answerCache";
+import { useStopsAround } from "@/queries/stops";
+import type { Stop, StopLine } from "@/types/transit";
+
+import { useServiceResumption } from "../hooks/useServiceResumption";
+import { useSteadyRanking } from "../hooks/useSteadyRanking";
+import type { Focus } from "../lib/focus";
+import { ApproximateNotice } from "./ApproximateNotice";
+import { EmptyRadius } from "./EmptyRadius";
+import { LineFinder } from "./LineFinder";
+import { ListHeading } from "./ListHeading";
+import { NearbyMap } from "./NearbyMap";
+import { ResumptionNotice } from "./ResumptionNotice";
+
+const NO_STOPS: Stop[] = [];
+
+type Props = { focus: Focus; onChoose: (point?: Point) => void };
+
+export function StopsAround({ focus: latestFocus, onChoose }: Props) {
+  const { t } = useLocale();
+  const isOffline = useIsOffline();
+  // Deferred, so that redrawing for a new position yields to the rider's touches.
+  const focus = useDeferredValue(latestFocus);
+  const { origin, radiusM, rider, doubt } = focus;
+  const [isTouched, setTouched] = useState(false);
+  const [isFindingLine, setFindingLine] = useState(false);
+  const [line, setLine] = useState<StopLine>();
+
+  const answer = useStopsAround(origin, radiusM);
+  const ranking = useSteadyRanking(answer.stops ?? NO_STOPS, origin, radiusM, isTouched && !focus.isChosen);
+  const shown = line
+    ? { ...ranking, rows: ranking.rows.filter(({ stop }) => stop.lineRefs.includes(line.id)) }
+    : ranking;
+  const { departures, onVisibleChange } = useVisibleDepartures(shown.rows);
+  const resumesAt = useServiceResumption(shown.rows, origin, radiusM, departures);
+  const nearest = ranking.rows[0]?.stop;
+  const liveGap = nearest && liveGapPhrase(t, departures.liveStatus, isOffline);
+
+  function refresh(): void {
+    answer.reload();
+    departures.reload();
+  }
+
+  const header = (
+    <>
+      {CAN_SHOW_MAP && <NearbyMap focus={focus} ranking={shown} lineId={line?.id} onChoose={onChoose} />}
+      {!CAN_SHOW_MAP && focus.isChosen && (
+        <Button tone="tinted" label={t("nearby.recentre")} onPress={() => onChoose()} />
+      )}
+      {rider && doubt && <ApproximateNotice fix={rider} doubt={doubt} />}
+      <LoadStatus state={{ ...answer, failed: answer.failed || departures.failed, reload: refresh }} />
+      {ranking.areBeyondRadius && !answer.isPartial && (
+        <EmptyRadius
+          radiusM={radiusM}
+          hasStopsBeyond={nearest !== undefined}
+          onGoToDemo={() => onChoose(DEMO_CENTER)}
+        />
+      )}
+      {resumesAt !== undefined && <ResumptionNotice at={resumesAt} nowMs={departures.nowMs} />}
+      {nearest && (
+        <ListHeading
+          focus={focus}
+          ranking={shown}
+          line={line}
+          onFindLine={() => setFindingLine(true)}
+          onClearLine={() => setLine(undefined)}
+        />
+      )}
+      {liveGap && (
+        <Text variant="caption" color="secondaryText" centered>
+          {liveGap}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t("nearby.title")}
+      caption={nearest && [nearest.street, nearest.city].filter(Boolean).join(" · ")}
+      actions={
+        <RoundButton
+          glyph={RefreshCw}
+          label={t("common.refresh")}
+          busy={answer.isFetching}
+          onPress={refresh}
+        />
+      }
+    >
+      <StopList
+        stops={shown.rows}
+        departures={departures}
+        header={header}
+        precision={focus.precision}
+        lineId={line?.id}
+        onVisibleChange={onVisibleChange}
+        onTouchChange={setTouched}
+      />
+      {isFindingLine && (
+        <LineFinder
+          rows={ranking.rows}
+          onPick={(picked) => {
+            setLine(picked);
+            setFindingLine(false);
+          }}
+          onClose={() => setFindingLine(false)}
+        />
+      )}
+    </Screen>
+  );
+}
