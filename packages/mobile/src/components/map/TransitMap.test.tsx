@@ -17,7 +17,7 @@ import {
 import { cityStops, facingStops } from "./testing/sampleStops";
 import { TransitMap } from "./TransitMap";
 
-jest.mock("@/config/appSettings", () => ({ MAPBOX_TOKEN: "pk.test" }));
+jest.mock("@/config/appSettings", () => ({ MAPBOX_TOKEN: "pk.test", HAS_BASEMAP: true }));
 jest.mock("@/theme/colorContext", () => ({ useIsDark: jest.fn(() => false) }));
 
 const FRAME = { key: "home", center: DEMO_CENTER, radiusM: 500 };

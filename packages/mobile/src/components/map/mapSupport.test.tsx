@@ -4,7 +4,7 @@ import { DEMO_CENTER } from "@transit/core";
 import { isMapMounted, sdkCalls } from "./testing/mapboxStandIn";
 import { TransitMap } from "./TransitMap";
 
-jest.mock("@/config/appSettings", () => ({ MAPBOX_TOKEN: "" }));
+jest.mock("@/config/appSettings", () => ({ MAPBOX_TOKEN: "", HAS_BASEMAP: false }));
 
 test("a phone with no token shows no map and never calls Mapbox", async () => {
   await render(<TransitMap frame={{ key: "home", center: DEMO_CENTER, radiusM: 500 }} label="Map" />);

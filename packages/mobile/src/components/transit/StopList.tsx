@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { FlatList, StyleSheet, type ViewToken } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import type { RankedStop } from "@/lib/rankStops";
 import type { Precision } from "@/lib/walking";
@@ -37,10 +37,13 @@ export function StopList({
   useEffect(() => {
     latest.current = onVisibleChange;
   });
-  const [reportVisible] = useState(() => ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    const indexes = viewableItems.flatMap(({ index }) => index ?? []);
-    if (indexes.length > 0) latest.current(Math.min(...indexes), Math.max(...indexes));
-  });
+  const [reportVisible] = useState(
+    () =>
+      ({ viewableItems }: { viewableItems: { index?: number | null }[] }) => {
+        const indexes = viewableItems.flatMap(({ index }) => index ?? []);
+        if (indexes.length > 0) latest.current(Math.min(...indexes), Math.max(...indexes));
+      },
+  );
 
   return (
     <FlatList
