@@ -4,14 +4,13 @@ import { useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/i18n/localeContext";
+import { NEXT_BUS_COUNT } from "@/lib/nextBuses";
 import { themedStyles } from "@/theme/themedStyles";
 import { corners, space } from "@/theme/tokens";
 import type { Arrival } from "@/types/transit";
 
 import { Countdown } from "./Countdown";
 import { LineChip } from "./LineChip";
-
-export const NEXT_BUS_COUNT = 3;
 
 const SLOT = { width: 92, height: 42 };
 

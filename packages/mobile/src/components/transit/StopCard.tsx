@@ -6,6 +6,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useLocale } from "@/i18n/localeContext";
 import { chipsOf, isIdle } from "@/lib/lineChips";
 import { openStop } from "@/lib/links";
+import { nextBusesOf } from "@/lib/nextBuses";
 import { type Precision, walkMinutes } from "@/lib/walking";
 import { themedStyles } from "@/theme/themedStyles";
 import { space } from "@/theme/tokens";
@@ -13,7 +14,7 @@ import type { Stop, StopDepartures } from "@/types/transit";
 
 import { FoldButton } from "./FoldButton";
 import { LineChip } from "./LineChip";
-import { NEXT_BUS_COUNT, NextBuses } from "./NextBuses";
+import { NextBuses } from "./NextBuses";
 import { StopHeading } from "./StopHeading";
 import { isDropOffOnly, noBusesPhrase, spokenBus, spokenLines, stopDistancePhrase } from "./stopPhrases";
 import { FOLD_BUTTON_WIDTH, useFoldedChips } from "./useFoldedChips";
@@ -37,9 +38,7 @@ export const StopCard = memo(function StopCard({ stop, distanceM, precision, tim
   const { shown, foldedCount, isOpen, toggle } = useFoldedChips(chips, !isDropOffOnly(stop));
 
   const arrivals = typeof times === "object" ? times.arrivals : undefined;
-  const buses = (arrivals ?? [])
-    .filter((arrival) => lineId === undefined || arrival.lineId === lineId)
-    .slice(0, NEXT_BUS_COUNT);
+  const buses = nextBusesOf(arrivals ?? [], lineId);
   const noBuses = buses.length > 0 ? undefined : noBusesPhrase(t, stop, times, nowMs, lineId);
   const distance = stopDistancePhrase(t, distanceM, precision);
   const walk = precision === "unknown" ? undefined : walkMinutes(distanceM);

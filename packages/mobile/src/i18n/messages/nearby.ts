@@ -3,6 +3,7 @@ import type { Messages } from "../message";
 export const nearby = {
   tab: { en: "Nearby", he: "בסביבה", ar: "بالقرب مني" },
   title: { en: "Nearby stops", he: "תחנות בסביבה", ar: "المحطات القريبة" },
+  place: { en: "{{street}}, {{city}}", he: "{{street}}, {{city}}", ar: "{{street}}، {{city}}" },
   map: { en: "Map of nearby stops", he: "מפת התחנות בסביבה", ar: "خريطة المحطات القريبة" },
   searchArea: { en: "Search this area", he: "חיפוש באזור הזה", ar: "البحث في هذه المنطقة" },
   recentre: { en: "Back to my location", he: "חזרה למיקום שלי", ar: "العودة إلى موقعي" },
@@ -34,11 +35,7 @@ export const nearby = {
     he: "אפשר להזיז את המפה, או לחפש לפי מספר תחנה, קו או רחוב.",
     ar: "حرّك الخريطة، أو ابحث برقم المحطة أو الخط أو الشارع.",
   },
-  nothingRuns: {
-    en: "Nothing leaves from these stops right now",
-    he: "אין כרגע יציאות מהתחנות האלה",
-    ar: "لا توجد رحلات من هذه المحطات الآن",
-  },
+  walkEstimate: { en: "Walking times are estimates", he: "זמני ההליכה הם הערכה", ar: "أوقات المشي تقديرية" },
   serviceResumes: {
     en: "Service resumes {{when}}",
     he: "השירות מתחדש {{when}}",

@@ -20,7 +20,7 @@ import { corners, space } from "@/theme/tokens";
 import type { Focus } from "../lib/focus";
 
 // The header, the section heading, two stop cards and the tab bar, which the map must leave room for.
-const REST_OF_SCREEN = 580;
+const REST_OF_SCREEN = 600;
 
 type Props = {
   focus: Focus;
@@ -68,7 +68,7 @@ export function NearbyMap({ focus: { origin, radiusM, rider, isChosen }, ranking
         marker={isChosen ? origin : undefined}
         onPressStop={openStop}
         onPan={(center) => setPan({ center, frameKey: key })}
-        style={{ height: Math.min(320, Math.max(180, height - insets.top - insets.bottom - REST_OF_SCREEN)) }}
+        style={{ height: Math.min(320, Math.max(170, height - insets.top - insets.bottom - REST_OF_SCREEN)) }}
       />
       <View style={styles.controls}>
         <View style={styles.search}>

@@ -9,10 +9,7 @@ import { StopList } from "@/components/transit/StopList";
 import { useVisibleDepartures } from "@/components/transit/useVisibleDepartures";
 import { Button } from "@/components/ui/Button";
 import { RoundButton } from "@/components/ui/RoundButton";
-import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/i18n/localeContext";
-import { liveGapPhrase } from "@/i18n/transitPhrases";
-import { useIsOffline } from "@/queries/answerCache";
 import { useStopsAround } from "@/queries/stops";
 import type { Stop, StopLine } from "@/types/transit";
 
@@ -24,7 +21,7 @@ import { EmptyRadius } from "./EmptyRadius";
 import { LineFinder } from "./LineFinder";
 import { ListHeading } from "./ListHeading";
 import { NearbyMap } from "./NearbyMap";
-import { ResumptionNotice } from "./ResumptionNotice";
+import { TimesNote } from "./TimesNote";
 
 const NO_STOPS: Stop[] = [];
 
@@ -32,7 +29,6 @@ type Props = { focus: Focus; onChoose: (point?: Point) => void };
 
 export function StopsAround({ focus: latestFocus, onChoose }: Props) {
   const { t } = useLocale();
-  const isOffline = useIsOffline();
   // Deferred, so that redrawing for a new position yields to the rider's touches.
   const focus = useDeferredValue(latestFocus);
   const { origin, radiusM, rider, doubt } = focus;
@@ -48,7 +44,6 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
   const { departures, onVisibleChange } = useVisibleDepartures(shown.rows);
   const resumesAt = useServiceResumption(shown.rows, origin, radiusM, departures);
   const nearest = ranking.rows[0]?.stop;
-  const liveGap = nearest && liveGapPhrase(t, departures.liveStatus, isOffline);
 
   function refresh(): void {
     answer.reload();
@@ -70,7 +65,6 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
           onGoToDemo={() => onChoose(DEMO_CENTER)}
         />
       )}
-      {resumesAt !== undefined && <ResumptionNotice at={resumesAt} nowMs={departures.nowMs} />}
       {nearest && (
         <ListHeading
           focus={focus}
@@ -80,18 +74,16 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
           onClearLine={() => setLine(undefined)}
         />
       )}
-      {liveGap && (
-        <Text variant="caption" color="secondaryText" centered>
-          {liveGap}
-        </Text>
-      )}
+      {nearest && <TimesNote departures={departures} resumesAt={resumesAt} />}
     </>
   );
 
   return (
     <Screen
       title={t("nearby.title")}
-      caption={nearest && [nearest.street, nearest.city].filter(Boolean).join(" · ")}
+      caption={
+        nearest?.street ? t("nearby.place", { street: nearest.street, city: nearest.city }) : nearest?.city
+      }
       actions={
         <RoundButton
           glyph={RefreshCw}
