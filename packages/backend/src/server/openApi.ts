@@ -48,6 +48,5 @@ export async function describeApi(): Promise<string> {
   // zod describes every named schema twice, as a reply and as a request body. No route takes a body.
   const { schemas } = document.components;
   for (const name of Object.keys(schemas)) if (name.endsWith("Input")) delete schemas[name];
-  // The generated client already has a `GeocodeResult`, for the operation's whole response.
-  return `${JSON.stringify(document, null, 2).replaceAll("GeocodeResult", "GeocodedPosition")}\n`;
+  return `${JSON.stringify(document, null, 2)}\n`;
 }
