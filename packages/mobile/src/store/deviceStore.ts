@@ -35,17 +35,18 @@ export function createDeviceStore<Value>(
   let queue = Promise.resolve();
 
   async function readStored(): Promise<void> {
+    if (!earlyChanges) return;
     const text = await AsyncStorage.getItem(key);
     const envelope = v.safeParse(v.pipe(v.string(), v.parseJson(), envelopeSchema), text);
     const stored = envelope.success ? read(envelope.output.data) : { value: initial, isWhole: text === null };
     unreadable = stored.isWhole ? null : text;
-    const value = (earlyChanges ?? []).reduce((current, change) => change(current), stored.value);
+    const value = earlyChanges.reduce((current, change) => change(current), stored.value);
     earlyChanges = null;
     useStore.setState({ value });
   }
 
   async function write(): Promise<void> {
-    if (earlyChanges) await readStored();
+    await readStored();
     if (unreadable !== null) await AsyncStorage.setItem(`${key}.unreadable.${Date.now()}`, unreadable);
     unreadable = null;
     await AsyncStorage.setItem(

@@ -17,7 +17,8 @@ async function bodyOrNull<Data>(request: Promise<AxiosResponse<Data>>): Promise<
   try {
     return await body(request);
   } catch (error) {
-    if (isAxiosError(error) && error.response?.status === 404) return null;
+    // Only the proxy's own 404 says that a thing is gone; a gateway's or a sign-in page's does not.
+    if (isAxiosError(error) && error.response?.data?.error?.code === "not_found") return null;
     throw error;
   }
 }
