@@ -1,4 +1,4 @@
-import type { Arrival, Mode, StopLine } from "@/types/transit";
+import type { Arrival, Mode, Stop, StopLine } from "@/types/transit";
 
 /** One operator's number at a stop, whichever directions and variants call there. */
 export type Chip = {
@@ -33,6 +33,11 @@ export function chipsOf(lines: readonly StopLine[]): Chip[] {
     });
   }
   return [...chips.values()];
+}
+
+/** Whether no line, or not the one given, can be boarded at a stop. */
+export function isDropOffOnly(stop: Stop, lineId?: string): boolean {
+  return stop.lines.every((line) => line.dropOffOnly || (lineId !== undefined && line.id !== lineId));
 }
 
 /** Undefined arrivals mean that the times are not in, and then no line is called idle. */

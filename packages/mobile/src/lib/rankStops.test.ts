@@ -6,7 +6,11 @@ import { rankStops } from "./rankStops";
 const NORTH = 0;
 const SOUTH = 180;
 
-const stopAt = (id, bearing, metres) => ({ id, ...movePoint(DEMO_CENTER, bearing, metres) });
+const stopAt = (id, bearing, metres, dropOffOnly = false) => ({
+  id,
+  lines: [{ dropOffOnly }],
+  ...movePoint(DEMO_CENTER, bearing, metres),
+});
 const idsOf = ({ rows }) => rows.map(({ stop }) => stop.id);
 
 test("all of 150 stops are listed, the closest first though it came last", () => {
@@ -37,4 +41,9 @@ test("a stop on the radius's edge does not blink out with a wobble", () => {
     "edge",
   ]);
   expect(idsOf(rankStops(stops, wobbled, 500))).toEqual(["near"]);
+});
+
+test("a radius with nowhere to board offers the stops beyond it too", () => {
+  const stops = [stopAt("terminus", NORTH, 70, true), stopAt("junction", SOUTH, 900)];
+  expect(idsOf(rankStops(stops, DEMO_CENTER, 500))).toEqual(["terminus", "junction"]);
 });

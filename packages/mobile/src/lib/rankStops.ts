@@ -2,6 +2,8 @@ import { metresBetween, type Point } from "@transit/core";
 
 import type { Stop } from "@/types/transit";
 
+import { isDropOffOnly } from "./lineChips";
+
 export type RankedStop = { stop: Stop; distanceM: number };
 
 export type Ranking = { rows: RankedStop[]; areBeyondRadius: boolean };
@@ -25,7 +27,7 @@ function keepSteady(byDistance: RankedStop[], placeOnShow: Map<string, number>):
   return rows;
 }
 
-/** The stops within the radius, or the nearest few when it holds none. */
+/** The stops within the radius, or the nearest few when it holds none to board at. */
 export function rankStops(
   stops: readonly Stop[],
   origin: Point,
@@ -39,7 +41,8 @@ export function rankStops(
   const within = measured.filter(
     ({ stop, distanceM }) => distanceM <= radiusM + (placeOnShow.has(stop.id) ? WOBBLE_M : 0),
   );
-  const areBeyondRadius = within.length === 0;
+  const areBeyondRadius =
+    within.length < STOPS_BEYOND_RADIUS && within.every(({ stop }) => isDropOffOnly(stop));
   return {
     rows: keepSteady(areBeyondRadius ? measured.slice(0, STOPS_BEYOND_RADIUS) : within, placeOnShow),
     areBeyondRadius,

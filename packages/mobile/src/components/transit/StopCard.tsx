@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLocale } from "@/i18n/localeContext";
-import { chipsOf, isIdle } from "@/lib/lineChips";
+import { chipsOf, isDropOffOnly, isIdle } from "@/lib/lineChips";
 import { openStop } from "@/lib/links";
 import { nextBusesOf } from "@/lib/nextBuses";
 import { type Precision, walkMinutes } from "@/lib/walking";
@@ -16,7 +16,7 @@ import { FoldButton } from "./FoldButton";
 import { LineChip } from "./LineChip";
 import { NextBuses } from "./NextBuses";
 import { StopHeading } from "./StopHeading";
-import { isDropOffOnly, noBusesPhrase, spokenBus, spokenLines, stopDistancePhrase } from "./stopPhrases";
+import { noBusesPhrase, spokenBus, spokenLines, stopDistancePhrase } from "./stopPhrases";
 import { FOLD_BUTTON_WIDTH, useFoldedChips } from "./useFoldedChips";
 
 type Props = {
@@ -41,7 +41,7 @@ export const StopCard = memo(function StopCard({ stop, distanceM, precision, tim
   const buses = nextBusesOf(arrivals ?? [], lineId);
   const noBuses = buses.length > 0 ? undefined : noBusesPhrase(t, stop, times, nowMs, lineId);
   const distance = stopDistancePhrase(t, distanceM, precision);
-  const walk = precision === "unknown" ? undefined : walkMinutes(distanceM);
+  const walk = walkMinutes(distanceM, precision);
 
   const spokenService = [...buses.map((bus) => spokenBus(t, bus)), noBuses, spokenLines(t, chips, arrivals)];
   const spoken = [

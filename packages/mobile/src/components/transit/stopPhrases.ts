@@ -1,13 +1,9 @@
 import { departurePhrase } from "@/i18n/timePhrases";
 import { countdownPhrase, distancePhrase, linePhrase } from "@/i18n/transitPhrases";
 import type { Translate } from "@/i18n/translator";
-import { type Chip, isIdle } from "@/lib/lineChips";
+import { type Chip, isDropOffOnly, isIdle } from "@/lib/lineChips";
 import type { Precision } from "@/lib/walking";
 import type { Arrival, Stop, StopDepartures } from "@/types/transit";
-
-export function isDropOffOnly(stop: Stop, lineId?: string): boolean {
-  return stop.lines.every((line) => line.dropOffOnly || (lineId !== undefined && line.id !== lineId));
-}
 
 export function stopDistancePhrase(
   t: Translate,

@@ -30,6 +30,11 @@ export const nearby = {
     he: "אין תחנות ברדיוס {{radius}}",
     ar: "لا توجد محطات ضمن {{radius}}",
   },
+  noneToBoard: {
+    en: "No stop to board at within {{radius}}",
+    he: "אין תחנת עלייה ברדיוס {{radius}}",
+    ar: "لا توجد محطة للصعود ضمن {{radius}}",
+  },
   noneAtAll: {
     en: "Move the map, or search by stop code, line or street.",
     he: "אפשר להזיז את המפה, או לחפש לפי מספר תחנה, קו או רחוב.",

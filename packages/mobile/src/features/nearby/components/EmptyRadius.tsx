@@ -12,12 +12,15 @@ import { SearchInsteadButton } from "./SearchInsteadButton";
 // How far the proxy looks for the nearest stops.
 const REACH_M = 20_000;
 
-type Props = { radiusM: number; hasStopsBeyond: boolean; onGoToDemo: () => void };
+type Props = { radiusM: number; nearestM: number | undefined; onGoToDemo: () => void };
 
-export function EmptyRadius({ radiusM, hasStopsBeyond, onGoToDemo }: Props) {
+export function EmptyRadius({ radiusM, nearestM, onGoToDemo }: Props) {
   const { t } = useLocale();
   const isDemo = useHealth()?.demo;
-  const title = t("nearby.noneWithin", { radius: distancePhrase(t, hasStopsBeyond ? radiusM : REACH_M) });
+  const hasStopsBeyond = nearestM !== undefined;
+  const title = t(hasStopsBeyond && nearestM <= radiusM ? "nearby.noneToBoard" : "nearby.noneWithin", {
+    radius: distancePhrase(t, hasStopsBeyond ? radiusM : REACH_M),
+  });
   const demoButton = isDemo && <Button label={t("nearby.goToDemo")} onPress={onGoToDemo} />;
   return hasStopsBeyond ? (
     <Notice glyph={MapPinOff} title={title}>

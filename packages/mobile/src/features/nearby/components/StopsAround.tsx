@@ -10,6 +10,7 @@ import { useVisibleDepartures } from "@/components/transit/useVisibleDepartures"
 import { Button } from "@/components/ui/Button";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { useLocale } from "@/i18n/localeContext";
+import { walkMinutes } from "@/lib/walking";
 import { useStopsAround } from "@/queries/stops";
 import type { Stop, StopLine } from "@/types/transit";
 
@@ -61,7 +62,7 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
       {ranking.areBeyondRadius && !answer.isPartial && (
         <EmptyRadius
           radiusM={radiusM}
-          hasStopsBeyond={nearest !== undefined}
+          nearestM={ranking.rows[0]?.distanceM}
           onGoToDemo={() => onChoose(DEMO_CENTER)}
         />
       )}
@@ -74,7 +75,13 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
           onClearLine={() => setLine(undefined)}
         />
       )}
-      {nearest && <TimesNote departures={departures} resumesAt={resumesAt} />}
+      {nearest && (
+        <TimesNote
+          departures={departures}
+          resumesAt={resumesAt}
+          showsWalks={walkMinutes(ranking.rows[0]?.distanceM ?? 0, focus.precision) !== undefined}
+        />
+      )}
     </>
   );
 

@@ -11,10 +11,10 @@ import type { Departures } from "@/queries/times";
 import { themedStyles } from "@/theme/themedStyles";
 import { corners, space } from "@/theme/tokens";
 
-type Props = { departures: Departures; resumesAt: string | undefined };
+type Props = { departures: Departures; resumesAt: string | undefined; showsWalks: boolean };
 
 /** The one thing to know about the times. It always takes its line, so that news does not move the list. */
-export function TimesNote({ departures: { liveStatus, nowMs }, resumesAt }: Props) {
+export function TimesNote({ departures: { liveStatus, nowMs }, resumesAt, showsWalks }: Props) {
   const styles = useStyles();
   const { t } = useLocale();
   const isOffline = useIsOffline();
@@ -22,7 +22,7 @@ export function TimesNote({ departures: { liveStatus, nowMs }, resumesAt }: Prop
     <View role="status" aria-live="polite" style={[styles.note, resumesAt !== undefined && styles.resting]}>
       {resumesAt === undefined ? (
         <Text variant="caption" color="secondaryText" style={styles.words}>
-          {liveGapPhrase(t, liveStatus, isOffline) ?? t("nearby.walkEstimate")}
+          {liveGapPhrase(t, liveStatus, isOffline) ?? (showsWalks ? t("nearby.walkEstimate") : "")}
         </Text>
       ) : (
         <>
