@@ -5,6 +5,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/i18n/localeContext";
 import { clearSearchHistory } from "@/store/history";
+import { space } from "@/theme/tokens";
 
 /** Asks in a sheet first, since a browser shows no native alert. */
 export function ClearHistoryButton(button: Omit<ComponentProps<typeof Button>, "onPress">) {
@@ -16,7 +17,9 @@ export function ClearHistoryButton(button: Omit<ComponentProps<typeof Button>, "
       <Button {...button} onPress={() => setAsking(true)} />
       {isAsking && (
         <Sheet title={t("search.clearQuestion")} onClose={close}>
-          <Text color="secondaryText">{t("search.clearDetail")}</Text>
+          <Text color="secondaryText" style={{ paddingHorizontal: space.xs }}>
+            {t("search.clearDetail")}
+          </Text>
           <Button
             tone="danger"
             label={t("search.clear")}

@@ -1,6 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
-import { I18nManager, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { I18nManager } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useLocale } from "@/i18n/localeContext";
@@ -12,14 +12,22 @@ import { DirectedView } from "./DirectedView";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-const REMOVING_SWIPE = 140;
+const REMOVING_SWIPE = 120;
 
-type Props = { removeLabel: string; onRemove: () => void; children: ReactNode };
+const QUICK_SPRING = { mass: 0.5, damping: 40 };
+
+type Props = {
+  removeLabel: string;
+  onRemove: () => void;
+  /** A browser ends a mouse drag with a click, so the content disables its buttons during a swipe. */
+  children: (isSwiping: boolean) => ReactNode;
+};
 
 /** A card that a swipe against the reading direction removes. Its content offers a button for the same. */
 export function SwipeRow({ removeLabel, onRemove, children }: Props) {
   const styles = useStyles();
   const { isRtl } = useLocale();
+  const [isSwiping, setSwiping] = useState(false);
   const renderUnderside = () => (
     <DirectedView aria-hidden style={styles.underside}>
       <Text variant="label" color="errorText">
@@ -36,12 +44,13 @@ export function SwipeRow({ removeLabel, onRemove, children }: Props) {
           {...(isRtl ? { renderLeftActions: renderUnderside } : { renderRightActions: renderUnderside })}
           leftThreshold={isRtl ? REMOVING_SWIPE : Infinity}
           rightThreshold={isRtl ? Infinity : REMOVING_SWIPE}
+          animationOptions={QUICK_SPRING}
+          onSwipeableOpenStartDrag={() => setSwiping(true)}
+          onSwipeableClose={() => setSwiping(false)}
           onSwipeableWillOpen={onRemove}
           containerStyle={styles.clip}
         >
-          <View>
-            <DirectedView style={styles.row}>{children}</DirectedView>
-          </View>
+          <DirectedView style={styles.row}>{children(isSwiping)}</DirectedView>
         </Swipeable>
       </DirectedView>
     </Card>
@@ -50,7 +59,7 @@ export function SwipeRow({ removeLabel, onRemove, children }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   clip: { borderRadius: corners.card },
-  row: { flexDirection: "row", alignItems: "center", backgroundColor: colors.card },
+  row: { flexDirection: "row", alignItems: "center", paddingEnd: space.xs, backgroundColor: colors.card },
   underside: {
     flexDirection: "row",
     alignItems: "center",

@@ -29,35 +29,44 @@ export function FavoriteRow({ favorite, onEdit }: { favorite: Favorite; onEdit: 
   const open = () => (kind === "stop" ? openStop(refId) : openLine(refId));
   const details =
     kind === "stop"
-      ? [stop?.towards && t("transit.towards", { place: stop.towards }), stop?.city, codeOfStop(refId)]
+      ? [stop?.towards ? t("transit.towards", { place: stop.towards }) : stop?.city, codeOfStop(refId)]
       : [line?.operatorName, line && t("transit.toDestination", { destination: line.destinationName })];
 
   return (
     <SwipeRow removeLabel={t("favorites.remove")} onRemove={() => removeFavorite(id)}>
-      <Sortable.Handle>
-        <View testID="favorite-handle" style={styles.handle}>
-          <Icon glyph={GripVertical} color="secondaryText" />
-        </View>
-      </Sortable.Handle>
-      <Touchable testID={`favorite-${kind}`} onPress={isGone ? onEdit : open} style={styles.item}>
-        {line && <LineChip line={line} large />}
-        <View style={styles.words}>
-          <Text variant="rowTitle" color={isGone ? "secondaryText" : "text"}>
-            {label}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {isGone ? t("favorites.gone") : details.filter(Boolean).join(" · ")}
-          </Text>
-        </View>
-      </Touchable>
-      <RoundButton
-        tone="bare"
-        glyph={Pencil}
-        size={18}
-        color="blueText"
-        label={t("favorites.edit", { label })}
-        onPress={onEdit}
-      />
+      {(isSwiping) => (
+        <>
+          <Sortable.Handle>
+            <View testID="favorite-handle" style={styles.handle}>
+              <Icon glyph={GripVertical} color="secondaryText" />
+            </View>
+          </Sortable.Handle>
+          <Touchable
+            disabled={isSwiping}
+            testID={`favorite-${kind}`}
+            onPress={isGone ? onEdit : open}
+            style={styles.item}
+          >
+            {line && <LineChip line={line} large />}
+            <View style={styles.words}>
+              <Text variant="rowTitle" color={isGone ? "secondaryText" : "text"}>
+                {label}
+              </Text>
+              <Text variant="caption" color="secondaryText">
+                {isGone ? t("favorites.gone") : details.filter(Boolean).join(" · ")}
+              </Text>
+            </View>
+          </Touchable>
+          <RoundButton
+            tone="bare"
+            glyph={Pencil}
+            size={18}
+            color="blueText"
+            label={t("favorites.edit", { label })}
+            onPress={onEdit}
+          />
+        </>
+      )}
     </SwipeRow>
   );
 }

@@ -20,18 +20,22 @@ export function HistoryRow({ entry, onPress }: { entry: SearchHistoryEntry; onPr
   const forget = () => forgetSearch(entry.id);
   return (
     <SwipeRow removeLabel={t("search.delete")} onRemove={forget}>
-      <Touchable testID="history-entry" onPress={onPress} style={styles.entry}>
-        <Icon glyph={GLYPHS[entry.mode]} color="blueText" />
-        <Text style={styles.words}>{entry.displayText}</Text>
-      </Touchable>
-      <RoundButton
-        tone="bare"
-        glyph={X}
-        size={18}
-        color="secondaryText"
-        label={t("search.deleteEntry", { entry: entry.displayText })}
-        onPress={forget}
-      />
+      {(isSwiping) => (
+        <>
+          <Touchable disabled={isSwiping} testID="history-entry" onPress={onPress} style={styles.entry}>
+            <Icon glyph={GLYPHS[entry.mode]} color="blueText" />
+            <Text style={styles.words}>{entry.displayText}</Text>
+          </Touchable>
+          <RoundButton
+            tone="bare"
+            glyph={X}
+            size={18}
+            color="secondaryText"
+            label={t("search.deleteEntry", { entry: entry.displayText })}
+            onPress={forget}
+          />
+        </>
+      )}
     </SwipeRow>
   );
 }

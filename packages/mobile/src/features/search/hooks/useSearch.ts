@@ -3,7 +3,7 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
 import { useLocale } from "@/i18n/localeContext";
-import { isolateForeign } from "@/lib/bidi";
+import { anchorDirection, isolateForeign } from "@/lib/bidi";
 import { openStop } from "@/lib/links";
 import { useAsk } from "@/queries/questions";
 import { recordSearch, type Search } from "@/store/history";
@@ -22,7 +22,7 @@ export function useSearch() {
   const ask = useAsk();
   const { t, isRtl } = useLocale();
   const listed = (...parts: (string | undefined)[]) =>
-    parts.flatMap((part) => (part ? isolateForeign(part, isRtl) : [])).join(" · ");
+    anchorDirection(parts.flatMap((part) => (part ? isolateForeign(part, isRtl) : [])).join(" · "), isRtl);
 
   async function find({ mode, query }: Search): Promise<Finding | null> {
     switch (mode) {
