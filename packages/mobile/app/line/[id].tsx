@@ -1,0 +1,1 @@
+export { LineScreen as default } from "@/features/line/components/LineScreen";

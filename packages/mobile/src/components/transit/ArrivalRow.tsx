@@ -1,0 +1,86 @@
+import Radio from "lucide-react-native/icons/radio";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useLocale } from "@/i18n/localeContext";
+import { themedStyles } from "@/theme/themedStyles";
+import { corners, space } from "@/theme/tokens";
+import type { Arrival } from "@/types/transit";
+
+import { Countdown } from "./Countdown";
+import { LineChip } from "./LineChip";
+import { spokenBus } from "./stopPhrases";
+
+type Props = { arrival: Arrival; isFirst: boolean; onPress?: (arrival: Arrival) => void };
+
+export function ArrivalRow({ arrival, isFirst, onPress }: Props) {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const { destinationName: destination, operatorName, isLive } = arrival;
+  const row = {
+    testID: "arrival-row",
+    "aria-label": [spokenBus(t, arrival), t("transit.toDestination", { destination }), operatorName].join(
+      ", ",
+    ),
+    style: [styles.row, !isFirst && styles.ruled],
+  };
+  const content = (
+    <>
+      <LineChip line={arrival} tone="filled" large />
+      <View style={styles.names}>
+        <Text variant="strong">{destination}</Text>
+        <View style={styles.details}>
+          <Text variant="caption" color="secondaryText">
+            {operatorName}
+          </Text>
+          {arrival.lastBeforeGap && (
+            <View style={[styles.badge, styles.last]}>
+              <Text variant="micro" color="warningText">
+                {t("transit.last")}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+      <View style={styles.when}>
+        <Countdown arrival={arrival} />
+        <View style={[styles.badge, isLive && styles.live]}>
+          {isLive && <Icon glyph={Radio} size={12} color="liveText" />}
+          <Text variant="micro" color={isLive ? "liveText" : "secondaryText"}>
+            {t(isLive ? "transit.live" : "transit.scheduled")}
+          </Text>
+        </View>
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable {...row} onPress={() => onPress(arrival)}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...row} accessible role="group">
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: space.md },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  names: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  when: { alignItems: "flex-end", gap: 2 },
+  badge: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: corners.pill,
+    backgroundColor: colors.sunken,
+  },
+  live: { backgroundColor: colors.liveTint },
+  last: { backgroundColor: colors.warningTint },
+}));
