@@ -1,4 +1,5 @@
 import { onlineManager, QueryClient } from "@tanstack/react-query";
+import { afterEach, expect, test } from "vitest";
 
 import { answerNow } from "./answerNow";
 

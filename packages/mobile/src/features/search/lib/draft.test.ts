@@ -1,3 +1,5 @@
+import { expect, test } from "vitest";
+
 import { draftOf, EMPTY_DRAFT, searchOf } from "./draft";
 
 const typed = (fields) => searchOf({ ...EMPTY_DRAFT, ...fields });
