@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode, useRef } from "react";
+import { type ComponentRef, Fragment, type ReactNode, useRef } from "react";
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -19,7 +19,7 @@ type Props = {
 
 /** Every row is laid out, so that the list can open at the rider's stop whatever the rows' heights. */
 export function RouteStopList({ stops, riderStopId, header, onPressStop }: Props) {
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolled = useRef(false);
   const riderIndex = stops.findIndex(({ stopId }) => stopId === riderStopId);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {

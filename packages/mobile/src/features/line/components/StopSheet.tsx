@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from "react-native";
 
 import { ArrivalList } from "@/components/transit/ArrivalList";
-import { isDropOffOnly } from "@/components/transit/stopPhrases";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useLocale } from "@/i18n/localeContext";
+import { isDropOffOnly } from "@/lib/lineChips";
 import { openStop } from "@/lib/links";
 import { useStop } from "@/queries/stops";
 import { useArrivals } from "@/queries/times";
