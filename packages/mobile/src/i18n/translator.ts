@@ -1,6 +1,6 @@
 import type { Language } from "@transit/core";
 import { I18n } from "i18n-js";
-import { ar, en, he } from "make-plural/plurals";
+import { ar, en, he } from "make-plural";
 
 import { anchorDirection, isolateForeign } from "@/lib/bidi";
 

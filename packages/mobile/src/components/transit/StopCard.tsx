@@ -40,10 +40,11 @@ export const StopCard = memo(function StopCard({ stop, distanceM, precision, tim
   const arrivals = typeof times === "object" ? times.arrivals : undefined;
   const buses = nextBusesOf(arrivals ?? [], lineId);
   const noBuses = buses.length > 0 ? undefined : noBusesPhrase(t, stop, times, nowMs, lineId);
+  const spokenService = [...buses.map((bus) => spokenBus(t, bus)), noBuses, spokenLines(t, chips, arrivals)];
+
+  // Last, so that a step of the rider redoes only these.
   const distance = stopDistancePhrase(t, distanceM, precision);
   const walk = walkMinutes(distanceM, precision);
-
-  const spokenService = [...buses.map((bus) => spokenBus(t, bus)), noBuses, spokenLines(t, chips, arrivals)];
   const spoken = [
     stop.name,
     stop.mode !== "bus" && t(`transit.${stop.mode}`),

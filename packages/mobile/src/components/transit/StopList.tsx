@@ -66,9 +66,9 @@ export function StopList({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={scrollContent}
-      initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      windowSize={5}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={reportVisible}
       onTouchStart={() => onTouchChange?.(true)}

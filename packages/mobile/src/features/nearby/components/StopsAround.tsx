@@ -38,7 +38,8 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
   const [line, setLine] = useState<StopLine>();
 
   const answer = useStopsAround(origin, radiusM);
-  const ranking = useSteadyRanking(answer.stops ?? NO_STOPS, origin, radiusM, isTouched && !focus.isChosen);
+  const stops = useDeferredValue(answer.stops);
+  const ranking = useSteadyRanking(stops ?? NO_STOPS, origin, radiusM, isTouched && !focus.isChosen);
   const shown = line
     ? { ...ranking, rows: ranking.rows.filter(({ stop }) => stop.lineRefs.includes(line.id)) }
     : ranking;
@@ -59,7 +60,7 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
       )}
       {rider && doubt && <ApproximateNotice fix={rider} doubt={doubt} />}
       <LoadStatus state={{ ...answer, failed: answer.failed || departures.failed, reload: refresh }} />
-      {ranking.areBeyondRadius && !answer.isPartial && (
+      {ranking.areBeyondRadius && !answer.isPartial && stops === answer.stops && (
         <EmptyRadius
           radiusM={radiusM}
           nearestM={ranking.rows[0]?.distanceM}
