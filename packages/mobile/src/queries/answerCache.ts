@@ -5,6 +5,8 @@ import { AppState } from "react-native";
 import { TIMES_REFRESH_MS } from "@/lib/countdown";
 import { watchConnection } from "@/services/connectivity/watchConnection";
 
+import { answerKey } from "./keys";
+
 const TIMETABLE_FRESH_MS = 24 * 3_600_000;
 
 export function createAnswerCache(): QueryClient {
@@ -23,6 +25,12 @@ export function createAnswerCache(): QueryClient {
   });
   client.setQueryDefaults(["times"], { staleTime: TIMES_REFRESH_MS, refetchInterval: TIMES_REFRESH_MS });
   return client;
+}
+
+/** Drops the saved answers that hold what the rider typed into a search. */
+export function forgetSearchAnswers(client: QueryClient): void {
+  for (const question of ["geocode", "findLines"] as const)
+    client.removeQueries({ queryKey: answerKey(question) });
 }
 
 export function useIsOffline(): boolean {

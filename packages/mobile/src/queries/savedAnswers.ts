@@ -41,11 +41,12 @@ export async function restoreAnswers(client: QueryClient): Promise<void> {
   await Promise.allSettled(SAVED_SHELVES.map((shelf) => restoreShelf(client, shelf)));
 }
 
-/** Saves each fetched answer, and keeps one whose refresh failed, until the returned function is called. */
+/** Mirrors the cache on the device, answers whose refresh failed included, until the returned function is called. */
 export function keepAnswersSaved(client: QueryClient): () => void {
   const timers = new Map<SavedShelf, ReturnType<typeof setTimeout>>();
   const unsubscribe = client.getQueryCache().subscribe((event) => {
-    if (event.type !== "updated" || event.action.type !== "success" || event.action.manual) return;
+    const wasFetched = event.type === "updated" && event.action.type === "success" && !event.action.manual;
+    if (!wasFetched && event.type !== "removed") return;
     const shelf = SAVED_SHELVES.find(({ name }) => name === event.query.queryKey[0]);
     if (!shelf || timers.has(shelf)) return;
     const save = () => {

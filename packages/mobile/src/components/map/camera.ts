@@ -13,7 +13,7 @@ export const MAX_ZOOM = 19;
 const CLOSEST_FRAME_ZOOM = 16.5;
 const CIRCLE_MARGIN = 10;
 /** Leaves room for a pin on the outermost point. */
-const POINTS_MARGIN = 34;
+const POINTS_MARGIN = 48;
 const WHOLE_COUNTRY: Camera = { center: { lat: 31.4, lon: 35 }, zoom: MIN_ZOOM };
 const RADIANS = Math.PI / 180;
 

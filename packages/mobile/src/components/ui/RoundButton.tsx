@@ -29,6 +29,6 @@ export function RoundButton({ label, onPress, tone = "tinted", busy, ...icon }: 
 const useStyles = themedStyles((colors) => ({
   button: { alignItems: "center", justifyContent: "center", borderRadius: corners.pill },
   tinted: { backgroundColor: colors.tint },
-  raised: { backgroundColor: colors.card, boxShadow: `0 2px 8px ${colors.raisedShadow}` },
+  raised: { backgroundColor: colors.chosen, boxShadow: `0 2px 8px ${colors.raisedShadow}` },
   bare: {},
 }));

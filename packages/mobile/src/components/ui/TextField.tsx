@@ -2,6 +2,7 @@ import { type ComponentProps, useState } from "react";
 import { TextInput, View } from "react-native";
 
 import { useLocale } from "@/i18n/localeContext";
+import { useColors } from "@/theme/colorContext";
 import { themedStyles } from "@/theme/themedStyles";
 import { corners, space } from "@/theme/tokens";
 
@@ -11,6 +12,7 @@ type Props = ComponentProps<typeof TextInput> & { label: string; error?: string 
 
 export function TextField({ label, error, onFocus, onBlur, ...input }: Props) {
   const styles = useStyles();
+  const colors = useColors();
   const { isRtl } = useLocale();
   const [isFocused, setFocused] = useState(false);
   return (
@@ -21,6 +23,7 @@ export function TextField({ label, error, onFocus, onBlur, ...input }: Props) {
       <TextInput
         aria-label={label}
         autoCorrect={false}
+        placeholderTextColor={colors.secondaryText}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

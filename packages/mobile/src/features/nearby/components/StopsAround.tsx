@@ -26,6 +26,9 @@ import { TimesNote } from "./TimesNote";
 
 const NO_STOPS: Stop[] = [];
 
+// Between towns the street is only a road number, which reads badly as a place.
+const HAS_LETTER = /\p{L}/u;
+
 type Props = { focus: Focus; onChoose: (point?: Point) => void };
 
 export function StopsAround({ focus: latestFocus, onChoose }: Props) {
@@ -90,7 +93,9 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
     <Screen
       title={t("nearby.title")}
       caption={
-        nearest?.street ? t("nearby.place", { street: nearest.street, city: nearest.city }) : nearest?.city
+        nearest && HAS_LETTER.test(nearest.street)
+          ? t("nearby.place", { street: nearest.street, city: nearest.city })
+          : nearest?.city
       }
       actions={
         <RoundButton

@@ -8,7 +8,6 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useLocale } from "@/i18n/localeContext";
 import { useAsk } from "@/queries/questions";
-import { useColors } from "@/theme/colorContext";
 import { space, TOUCH_TARGET } from "@/theme/tokens";
 
 import { MAX_PLACE_LENGTH } from "../lib/draft";
@@ -44,7 +43,6 @@ type Props = { value: string; isOptional: boolean; onChange: (city: string) => v
 
 export function CityField({ value, isOptional, onChange, onSubmit }: Props) {
   const { t } = useLocale();
-  const colors = useColors();
   // A city that was picked, or filled in from the history, needs no suggestions.
   const [lastTyped, setLastTyped] = useState("");
   const typed = value === lastTyped ? cleanTypedText(value) : "";
@@ -53,7 +51,6 @@ export function CityField({ value, isOptional, onChange, onSubmit }: Props) {
       <TextField
         label={t("search.city")}
         placeholder={isOptional ? t("search.anyCity") : undefined}
-        placeholderTextColor={colors.secondaryText}
         value={value}
         maxLength={MAX_PLACE_LENGTH}
         returnKeyType="search"

@@ -8,7 +8,6 @@ import { Segmented } from "@/components/ui/Segmented";
 import { TextField } from "@/components/ui/TextField";
 import { useLocale } from "@/i18n/localeContext";
 import type { Search } from "@/store/history";
-import { useColors } from "@/theme/colorContext";
 import { space } from "@/theme/tokens";
 
 import { type Draft, MAX_PLACE_LENGTH, searchOf } from "../lib/draft";
@@ -20,14 +19,12 @@ type Props = { draft: Draft; onChange: (draft: Draft) => void; onSearch: (search
 
 export function SearchForm({ draft, onChange, onSearch }: Props) {
   const { t } = useLocale();
-  const colors = useColors();
   const [refused, setRefused] = useState<Draft>();
   const isRefused = refused === draft;
   const search = searchOf(draft);
   const submit = () => (search ? onSearch(search) : setRefused(draft));
   const fieldFor = (name: Draft["mode"]) => ({
     value: draft[name],
-    placeholderTextColor: colors.secondaryText,
     returnKeyType: "search" as const,
     onChangeText: (text: string) => onChange({ ...draft, [name]: text }),
     onSubmitEditing: submit,

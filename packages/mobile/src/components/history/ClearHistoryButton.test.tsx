@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { CITY_A } from "@/services/transit/standInData";
+import { renderApp } from "@/testing/renderApp";
+import { fillIn, tap } from "@/testing/rider";
+import { advanceTime } from "@/testing/time";
+
+async function everythingStored() {
+  await advanceTime(1000);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+test("clearing the history leaves no searched address on the device", async () => {
+  await renderApp("/search");
+  await tap("Street + city", "radio");
+  await fillIn("Street", "Herzl 77");
+  await fillIn("City", CITY_A);
+  await tap("Search");
+  await tap("Back");
+  expect(await everythingStored()).toMatch(/geocode.*Herzl 77/);
+
+  await tap("Clear all");
+  await tap("Clear");
+  expect(await everythingStored()).not.toContain("Herzl 77");
+});
