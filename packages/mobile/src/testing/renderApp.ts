@@ -17,6 +17,10 @@ import { advanceTime, settle } from "./time";
 // The router's testing library swaps in Reanimated's mock, on which the sortable lists crash.
 jest.dontMock("react-native-reanimated");
 
+// Reanimated warns of the native view tags that Jest lacks, and of how the sortable lists call its hooks.
+const { configureReanimatedLogger, ReanimatedLogLevel } = jest.requireActual("react-native-reanimated");
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
 const ROUTES = path.join(__dirname, "../../app");
 
 const WEDNESDAY_NOON = new Date("2027-01-06T12:00:00+02:00");

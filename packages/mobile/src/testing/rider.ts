@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 
 import { settle } from "./time";
 
@@ -26,9 +26,8 @@ function textOf(node): string {
   return typeof node === "string" ? node : node.children.map(textOf).join("");
 }
 
-/** The texts in an element, in order, without the invisible marks that set their direction. */
+/** The whole texts in an element, in order, without the invisible marks that set their direction. */
 export function textsIn(element): string[] {
-  return within(element)
-    .queryAllByText(/./)
-    .map((text) => textOf(text).replace(/[\u200E\u200F\u2066-\u2069]/g, ""));
+  if (element.type === "Text") return [textOf(element).replace(/[\u200E\u200F\u2066-\u2069]/g, "")];
+  return element.children.filter((child) => !isHiddenFromAccessibility(child)).flatMap(textsIn);
 }
