@@ -1,5 +1,5 @@
 // Finds things on the browser's map by asking MapLibre what it holds, and acts on them with the mouse.
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 /** Software WebGL, for a Chromium with no graphics card. */
 export const WEBGL_ARGS = ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"];
@@ -42,9 +42,11 @@ export async function countFeatures(page: Page, source: string): Promise<number>
 }
 
 export async function tapStop(page: Page, stopId: string): Promise<void> {
-  const stop = (await drawnStops(page)).find(({ id }) => id === stopId);
-  if (!stop) throw new Error(`The map does not show the stop ${stopId}.`);
-  await page.mouse.click(stop.x, stop.y);
+  const findStop = async () => (await drawnStops(page)).find(({ id }) => id === stopId);
+  // The map can come to rest before its stops have arrived.
+  await expect.poll(findStop, { message: `The map shows ${stopId}`, timeout: 30_000 }).toBeDefined();
+  const { x, y } = (await findStop())!;
+  await page.mouse.click(x, y);
 }
 
 /** Drags the map from its middle by this many pixels. */

@@ -18,13 +18,16 @@ export function rows(scope: Scope, testId: string): Locator {
   return scope.getByTestId(testId).filter({ visible: true });
 }
 
-/** Every row of the stop list, which holds only those near the screen until it is scrolled. */
-export async function readStopList(page: Page, count: number): Promise<string[]> {
-  const texts = new Map<string, string>();
-  while (texts.size < count) {
-    const mounted = rows(page, "stop-row");
-    await mounted.last().scrollIntoViewIfNeeded();
-    for (const row of await mounted.allInnerTexts()) texts.set(/\b\d{5}\b/.exec(row)![0], row);
+/** Each stop row's lines of text, by stop code. The list holds only the rows near the screen, so it is scrolled. */
+export async function readStopList(page: Page, count: number): Promise<Map<string, string[]>> {
+  const listed = new Map<string, string[]>();
+  const mounted = rows(page, "stop-row");
+  while (listed.size < count) {
+    await mounted.last().evaluate((row) => row.scrollIntoView());
+    for (const row of await mounted.allInnerTexts()) {
+      const code = /^\d{5}$/m.exec(row)?.[0];
+      if (code) listed.set(code, row.replace(/\p{Cf}/gu, "").split("\n"));
+    }
   }
-  return [...texts.values()];
+  return listed;
 }
