@@ -28,6 +28,13 @@ export const line = {
   yourStop: { en: "Your stop", he: "התחנה שלך", ar: "محطتك" },
   start: { en: "Start", he: "מוצא", ar: "البداية" },
   minutes: { en: "{{minutes}} min", he: "{{minutes}} דק׳", ar: "{{minutes}} د" },
+  // The isolate keeps the plus sign before its number.
+  leg: { en: "+{{minutes}} min", he: "\u2066+{{minutes}}\u2069 דק׳", ar: "\u2066+{{minutes}}\u2069 د" },
+  plannedTimes: {
+    en: "Planned time from the start, and from the previous stop",
+    he: "זמן הנסיעה המתוכנן מהמוצא ומהתחנה הקודמת",
+    ar: "الوقت المخطط من البداية ومن المحطة السابقة",
+  },
   fromPrevious: {
     en: "{{time}} from the previous stop",
     he: "{{time}} מהתחנה הקודמת",

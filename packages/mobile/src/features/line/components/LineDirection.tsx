@@ -1,3 +1,4 @@
+import { usePrefetchQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { StyleSheet } from "react-native";
@@ -6,8 +7,23 @@ import { Card } from "@/components/ui/Card";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/i18n/localeContext";
+import { useAsk } from "@/queries/questions";
 import { space, TOUCH_TARGET } from "@/theme/tokens";
 import type { Line } from "@/types/transit";
+
+function DirectionSwitch({ oppositeId }: { oppositeId: string }) {
+  const { t } = useLocale();
+  // With the other direction at hand, the header stays in place through a switch.
+  usePrefetchQuery(useAsk()("line", oppositeId));
+  return (
+    <RoundButton
+      glyph={ArrowLeftRight}
+      label={t("line.switchDirection")}
+      // The rider's stop is on this direction's side of the road.
+      onPress={() => router.setParams({ id: oppositeId, stop: undefined })}
+    />
+  );
+}
 
 export function LineDirection({ line: { originName, destinationName, oppositeId } }: { line: Line }) {
   const { t } = useLocale();
@@ -24,14 +40,7 @@ export function LineDirection({ line: { originName, destinationName, oppositeId 
       >
         {t("line.journey", ends)}
       </Text>
-      {oppositeId !== null && (
-        <RoundButton
-          glyph={ArrowLeftRight}
-          label={t("line.switchDirection")}
-          // The rider's stop is on this direction's side of the road.
-          onPress={() => router.setParams({ id: oppositeId, stop: undefined })}
-        />
-      )}
+      {oppositeId !== null && <DirectionSwitch oppositeId={oppositeId} />}
     </Card>
   );
 }

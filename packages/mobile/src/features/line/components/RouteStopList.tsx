@@ -2,6 +2,8 @@ import { type ComponentRef, Fragment, type ReactNode, useRef } from "react";
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/i18n/localeContext";
 import { scrollContent, space } from "@/theme/tokens";
 import type { RouteStop } from "@/types/transit";
 
@@ -19,6 +21,7 @@ type Props = {
 
 /** Every row is laid out, so that the list can open at the rider's stop whatever the rows' heights. */
 export function RouteStopList({ stops, riderStopId, header, onPressStop }: Props) {
+  const { t } = useLocale();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolled = useRef(false);
   const riderIndex = stops.findIndex(({ stopId }) => stopId === riderStopId);
@@ -31,6 +34,9 @@ export function RouteStopList({ stops, riderStopId, header, onPressStop }: Props
   return (
     <ScrollView ref={scroller} contentContainerStyle={scrollContent}>
       {header}
+      <Text variant="caption" color="secondaryText" centered>
+        {t("line.plannedTimes")}
+      </Text>
       <Card style={styles.card}>
         {stops.map((stop, index) => (
           <Fragment key={stop.sequence}>

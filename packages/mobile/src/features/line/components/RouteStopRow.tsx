@@ -3,7 +3,6 @@ import { type LayoutChangeEvent, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLocale } from "@/i18n/localeContext";
-import { leftToRight } from "@/lib/bidi";
 import { themedStyles } from "@/theme/themedStyles";
 import { corners, space } from "@/theme/tokens";
 import type { RouteStop } from "@/types/transit";
@@ -19,7 +18,7 @@ type Props = {
 
 export function RouteStopRow({ stop, previous, isLast, isRiders, onLayout, onPress }: Props) {
   const styles = useStyles();
-  const { t, isRtl } = useLocale();
+  const { t } = useLocale();
   const legMin = stop.plannedOffsetMin - (previous?.plannedOffsetMin ?? 0);
   const elapsed = t("line.minutes", { minutes: stop.plannedOffsetMin });
   const spoken = [
@@ -52,7 +51,7 @@ export function RouteStopRow({ stop, previous, isLast, isRiders, onLayout, onPre
         <Text variant="strong">{previous ? elapsed : t("line.start")}</Text>
         {previous && (
           <Text variant="caption" color={isRiders ? "onTint" : "secondaryText"}>
-            {t("line.minutes", { minutes: isRtl ? leftToRight(`+${legMin}`) : `+${legMin}` })}
+            {t("line.leg", { minutes: legMin })}
           </Text>
         )}
       </View>
