@@ -1,4 +1,4 @@
-import type { Messages } from "../message";
+import type { Messages } from "@/i18n/message";
 
 export const line = {
   notFound: { en: "No longer served", he: "לא פעיל עוד", ar: "لم يعد في الخدمة" },

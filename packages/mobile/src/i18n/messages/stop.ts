@@ -1,4 +1,4 @@
-import type { Messages } from "../message";
+import type { Messages } from "@/i18n/message";
 
 export const stop = {
   notFound: { en: "No stop with this code", he: "אין תחנה עם המספר הזה", ar: "لا توجد محطة بهذا الرقم" },

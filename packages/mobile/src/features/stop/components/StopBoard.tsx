@@ -50,6 +50,8 @@ export function StopBoard({ stop, stopState }: { stop: Stop; stopState: LoadStat
       actions={<FavoriteStar kind="stop" refId={stop.id} label={stop.name} />}
     >
       <ScrollView
+        // A browser wraps the list in the refresh control, which takes its height from this style.
+        style={styles.list}
         contentContainerStyle={scrollContent}
         refreshControl={<RefreshControl refreshing={isPulled} onRefresh={pull} />}
       >
@@ -84,4 +86,4 @@ export function StopBoard({ stop, stopState }: { stop: Stop; stopState: LoadStat
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 140 } });
+const styles = StyleSheet.create({ list: { flex: 1 }, map: { height: 140 } });
