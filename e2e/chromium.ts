@@ -3,10 +3,9 @@ import { delimiter, resolve } from "node:path";
 
 import { type Browser, chromium } from "@playwright/test";
 
-const USUAL_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+import { WEBGL_ARGS } from "./map.ts";
 
-/** Software WebGL, for a machine with no graphics card. */
-const WEBGL_ARGS = ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"];
+const USUAL_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 const { CHROMIUM, PATH = "" } = process.env;
 

@@ -4,18 +4,34 @@ import { expect, type Locator, type Page } from "@playwright/test";
 /** Software WebGL, for a Chromium with no graphics card. */
 export const WEBGL_ARGS = ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"];
 
+type Feature = {
+  geometry: { coordinates: number[] };
+  properties: { stopId?: string; shape?: string; offset?: number[]; rotation?: number; scale?: number };
+};
+
+/** The app leaves its MapLibre map on the element. */
+type MapElement = HTMLElement & {
+  map: {
+    querySourceFeatures(source: string): Feature[];
+    project(coordinates: number[]): { x: number; y: number };
+    getSource(source: string): { getData(): Promise<{ features: Feature[] }> };
+  };
+};
+
 export type DrawnStop = { id: string; shape: string; x: number; y: number };
+
+export const IDLE_MAP = "[data-map][data-idle]";
 
 /** The map in view, once it has loaded, come to rest and drawn everything it was given. */
 export async function idleMap(page: Page): Promise<Locator> {
-  const map = page.locator("[data-map][data-idle]:visible").last();
+  const map = page.locator(`${IDLE_MAP}:visible`).last();
   await map.waitFor();
   return map;
 }
 
 /** The stops inside the map's card, each with the middle of its pin or dot in page coordinates. */
 export async function drawnStops(page: Page): Promise<DrawnStop[]> {
-  return (await idleMap(page)).evaluate((element) => {
+  return (await idleMap(page)).evaluate((element: MapElement) => {
     const { map } = element;
     const card = element.getBoundingClientRect();
     const stops = new Map();
@@ -36,7 +52,7 @@ export async function drawnStops(page: Page): Promise<DrawnStop[]> {
 /** How many features one of the map's sources holds: "streets", "route", "marker", "rider" and so on. */
 export async function countFeatures(page: Page, source: string): Promise<number> {
   return (await idleMap(page)).evaluate(
-    async ({ map }, id) => (await map.getSource(id).getData()).features.length,
+    async ({ map }: MapElement, id) => (await map.getSource(id).getData()).features.length,
     source,
   );
 }
