@@ -1,4 +1,4 @@
-import type { Messages } from "../message";
+import type { Messages } from "@/i18n/message";
 
 export const common = {
   back: { en: "Back", he: "חזרה", ar: "رجوع" },

@@ -1,4 +1,4 @@
-import type { Messages } from "../message";
+import type { Messages } from "@/i18n/message";
 
 export const location = {
   searchInstead: { en: "Search instead", he: "חיפוש במקום זאת", ar: "البحث بدلًا من ذلك" },

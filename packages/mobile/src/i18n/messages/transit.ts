@@ -1,4 +1,4 @@
-import type { Messages } from "../message";
+import type { Messages } from "@/i18n/message";
 
 export const transit = {
   bus: { en: "Bus", he: "אוטובוס", ar: "حافلة" },
