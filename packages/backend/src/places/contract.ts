@@ -7,7 +7,9 @@ export const geocodeContract = {
   summary: "The position of a street, with or without a house number; {} when there is none",
   querystring: languageQuery.extend({ street: textParameter, city: textParameter }),
   response: {
-    200: z.object({ lat: z.number().optional(), lon: z.number().optional() }).meta({ id: "GeocodedPosition" }),
+    200: z
+      .object({ lat: z.number().optional(), lon: z.number().optional() })
+      .meta({ id: "GeocodedPosition" }),
     400: errorSchema,
   },
 };
