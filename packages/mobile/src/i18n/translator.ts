@@ -15,6 +15,13 @@ export type Translate = <Key extends keyof EnglishByKey>(
 
 const PLURAL_RULES = { ar, en, he };
 
+/** Takes its texts as given: the deep merge would load much of lodash before the first frame. */
+class UnmergedI18n extends I18n {
+  override store(translations: I18n["translations"]): void {
+    this.translations = translations;
+  }
+}
+
 function mapValues<From, To>(record: Record<string, From>, convert: (value: From) => To): Record<string, To> {
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, convert(value)]));
 }
@@ -23,7 +30,7 @@ export function createTranslator(language: Language): Translate {
   const texts = mapValues<Messages, object>(catalog, (area) =>
     mapValues(area, (message) => message[language]),
   );
-  const i18n = new I18n({ [language]: texts }, { locale: language });
+  const i18n = new UnmergedI18n({ [language]: texts }, { locale: language });
   i18n.pluralization.register(language, (_i18n, count) => [PLURAL_RULES[language](count), "other"]);
   // The library's own substitution rereads what it has put in, and a rider's text must stay text.
   i18n.interpolate = (_i18n, text, values) =>

@@ -2,8 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { Point } from "@transit/core";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 
 import { TransitMap } from "@/components/map/TransitMap";
 import { Button } from "@/components/ui/Button";
@@ -19,9 +18,6 @@ import { corners, space } from "@/theme/tokens";
 
 import type { Focus } from "../lib/focus";
 
-// The header, the section heading, two stop cards and the tab bar, which the map must leave room for.
-const REST_OF_SCREEN = 600;
-
 type Props = {
   focus: Focus;
   ranking: Ranking;
@@ -33,8 +29,6 @@ type Props = {
 export function NearbyMap({ focus: { origin, radiusM, rider, isChosen }, ranking, lineId, onChoose }: Props) {
   const styles = useStyles();
   const { t } = useLocale();
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const streets = useStreetsAround(origin, radiusM);
   const pins = ranking.rows.map(({ stop }) => stop);
   const route = useQuery({
@@ -56,7 +50,7 @@ export function NearbyMap({ focus: { origin, radiusM, rider, isChosen }, ranking
   }
 
   return (
-    <View>
+    <View style={styles.map}>
       <TransitMap
         label={t("nearby.map")}
         frame={isShowingFarStops ? { key, points: [origin, ...pins] } : { key, center: origin, radiusM }}
@@ -68,7 +62,7 @@ export function NearbyMap({ focus: { origin, radiusM, rider, isChosen }, ranking
         marker={isChosen ? origin : undefined}
         onPressStop={openStop}
         onPan={(center) => setPan({ center, frameKey: key })}
-        style={{ height: Math.min(320, Math.max(170, height - insets.top - insets.bottom - REST_OF_SCREEN)) }}
+        style={styles.map}
       />
       <View style={styles.controls}>
         <View style={styles.search}>
@@ -86,6 +80,7 @@ export function NearbyMap({ focus: { origin, radiusM, rider, isChosen }, ranking
 }
 
 const useStyles = themedStyles((colors) => ({
+  map: { flex: 1 },
   controls: {
     position: "absolute",
     top: space.sm,

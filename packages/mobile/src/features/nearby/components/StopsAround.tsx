@@ -21,6 +21,7 @@ import { ApproximateNotice } from "./ApproximateNotice";
 import { EmptyRadius } from "./EmptyRadius";
 import { LineFinder } from "./LineFinder";
 import { ListHeading } from "./ListHeading";
+import { MapSlot } from "./MapSlot";
 import { NearbyMap } from "./NearbyMap";
 import { TimesNote } from "./TimesNote";
 
@@ -57,7 +58,11 @@ export function StopsAround({ focus: latestFocus, onChoose }: Props) {
 
   const header = (
     <>
-      {CAN_SHOW_MAP && <NearbyMap focus={focus} ranking={shown} lineId={line?.id} onChoose={onChoose} />}
+      {CAN_SHOW_MAP && (
+        <MapSlot>
+          <NearbyMap focus={focus} ranking={shown} lineId={line?.id} onChoose={onChoose} />
+        </MapSlot>
+      )}
       {!CAN_SHOW_MAP && focus.isChosen && (
         <Button tone="tinted" label={t("nearby.recentre")} onPress={() => onChoose()} />
       )}
