@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import type { RankedStop } from "@/lib/rankStops";
@@ -31,7 +31,8 @@ export function StopList({
   lineId,
   onTouchChange,
 }: Props) {
-  const { byStop, areUnavailable, nowMs } = departures;
+  // Deferred, so that a tick of the clock redraws the rows in slices.
+  const { byStop, areUnavailable, nowMs } = useDeferredValue(departures);
   // FlatList refuses a new callback after its first render.
   const latest = useRef(onVisibleChange);
   useEffect(() => {
