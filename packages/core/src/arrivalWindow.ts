@@ -1,5 +1,7 @@
 export const MINUTE_MS = 60_000;
 
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
 export const ARRIVAL_WINDOW = { pastMs: 2 * MINUTE_MS, aheadMs: 90 * MINUTE_MS, maxRows: 20 } as const;
 
 export function minutesUntil(atMs: number, nowMs: number): number {

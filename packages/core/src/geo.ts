@@ -1,7 +1,9 @@
 export type Point = { lat: number; lon: number };
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+
+/** In one degree. */
+export const RADIANS = Math.PI / 180;
 
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@transit/core";
 import { LRUCache } from "lru-cache";
 
 import type { Day } from "../integrations/gtfs/types.ts";
@@ -5,7 +6,6 @@ import type { Day } from "../integrations/gtfs/types.ts";
 export type { Day };
 
 const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const WEEKDAY_OF_DAY_ZERO = 4;
 
 const israelHourOfDay = new Intl.DateTimeFormat("en-GB", {

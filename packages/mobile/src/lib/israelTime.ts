@@ -1,6 +1,5 @@
+import { DAY_MS } from "@transit/core";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
-
-const DAY_MS = 86_400_000;
 
 export type WallClock = { date: string; weekday: number; hour: number; time: string };
 

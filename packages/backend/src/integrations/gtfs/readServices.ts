@@ -1,8 +1,9 @@
+import { DAY_MS } from "@transit/core";
+
 import type { FeedSource } from "./FeedSource.ts";
 import { FEED_LIMITS } from "./limits.ts";
 import type { Day, FeedId } from "./types.ts";
 
-const DAY_MS = 86_400_000;
 const WEEKDAYS = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
 const ADDED = 1;
 const REMOVED = 2;

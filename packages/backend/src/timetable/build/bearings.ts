@@ -1,10 +1,9 @@
-import { bearingBetween, METRES_PER_DEGREE } from "@transit/core";
+import { bearingBetween, METRES_PER_DEGREE, RADIANS } from "@transit/core";
 
 import { UNITS_PER_DEGREE, vertexOf } from "../../integrations/gtfs/polyline.ts";
 import { totalTrips } from "../runs.ts";
 import type { Call, Polyline, Stop } from "../types.ts";
 
-const RADIANS = Math.PI / 180;
 const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
 
 /** A shape that passes no closer than this says nothing about the stop. */

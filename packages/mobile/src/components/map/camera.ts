@@ -1,4 +1,4 @@
-import { movePoint, type Point } from "@transit/core";
+import { movePoint, type Point, RADIANS } from "@transit/core";
 
 import type { MapFrame } from "./types";
 
@@ -15,7 +15,6 @@ const CIRCLE_MARGIN = 10;
 /** Leaves room for a pin on the outermost point. */
 const POINTS_MARGIN = 48;
 const WHOLE_COUNTRY: Camera = { center: { lat: 31.4, lon: 35 }, zoom: MIN_ZOOM };
-const RADIANS = Math.PI / 180;
 
 /** The width of the world in points, as both map libraries count zoom. */
 const worldWidth = (zoom: number) => 512 * 2 ** zoom;
